@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radius, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called for the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+  /** Called after the closing animation. Show a snackbar or present another modal only from here. */
+  onHidden?: () => void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  title: string;
+  /** Buttons that stay visible while `children` scroll. */
+  footer?: ReactNode;
+  /** Set to false when `children` is a list that scrolls by itself; the sheet then has full height. */
+  scrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function BottomSheet({
+  visible,
+  onClose,
+  onHidden,
+  title,
+  footer,
+  scrollable = true,
+  children,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={250}
+      animationOutTiming={200}
+      backdropOpacity={0.45}
+      backdropTransitionOutTiming={200}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, !scrollable && styles.fill, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+          </View>
+          {scrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: layout.gutter,
+    paddingRight: spacing.sm,
+  },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: layout.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Chip, ChipRow } from './Chip';
+import type { ConfirmSheetProps } from './ConfirmSheet';
+import { Notice } from './Notice';
+import { TextField } from './TextField';
+
+const MAX_REASON_LENGTH = 1000;
+
+interface ReasonSheetProps extends Omit<
+  ConfirmSheetProps,
+  'onConfirm' | 'confirmDisabled' | 'cancelLabel' | 'children'
+> {
+  presets: readonly string[];
+  /** Label of the free-text field. */
+  fieldLabel?: string;
+  /** Blocks the confirm button while the reason is empty. */
+  required?: boolean;
+  /** Receives the selected preset and the trimmed free text, joined by a full stop. */
+  onConfirm: (reason: string) => void;
+}
+
+/** Asks for a reason. What was entered survives closing the sheet and a failed confirmation. */
+export function ReasonSheet({
+  message,
+  presets,
+  fieldLabel = 'Reason',
+  required = false,
+  confirmLabel,
+  onConfirm,
+  destructive = false,
+  loading,
+  error,
+  ...sheetProps
+}: ReasonSheetProps): ReactElement {
+  const [selectedPreset, setSelectedPreset] = useState<string>();
+  const [text, setText] = useState('');
+  const reason = [selectedPreset, text.trim()].filter(Boolean).join('. ');
+  const isMissing = required && reason === '';
+  const excessLength = reason.length - MAX_REASON_LENGTH;
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <>
+          {error ? <Notice tone="danger" message={error} /> : null}
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={loading}
+            disabled={isMissing || excessLength > 0}
+            onPress={() => onConfirm(reason)}
+          />
+        </>
+      }
+    >
+      {message ? (
+        <AppText variant="callout" color="secondary">
+          {message}
+        </AppText>
+      ) : null}
+      <ChipRow wrap>
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={preset}
+            selected={preset === selectedPreset}
+            onPress={() => setSelectedPreset(preset === selectedPreset ? undefined : preset)}
+          />
+        ))}
+      </ChipRow>
+      <TextField
+        label={required ? fieldLabel : `${fieldLabel} (optional)`}
+        placeholder={selectedPreset ? 'Add details if you like' : 'Or write your own'}
+        hint={isMissing ? 'Choose one above or write your own to continue.' : undefined}
+        error={excessLength > 0 ? `Use at most ${MAX_REASON_LENGTH} characters (${excessLength} too many).` : undefined}
+        multiline
+        value={text}
+        onChangeText={setText}
+      />
+    </BottomSheet>
+  );
+}
