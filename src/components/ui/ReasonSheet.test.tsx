@@ -1,0 +1,50 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ReasonSheet } from './ReasonSheet';
+
+const onConfirm = jest.fn();
+
+function renderSheet(props = {}) {
+  render(
+    <ReasonSheet
+      visible
+      required
+      title="Decline this job?"
+      presets={['Too far away']}
+      confirmLabel="Decline job"
+      onConfirm={onConfirm}
+      onClose={jest.fn()}
+      {...props}
+    />,
+  );
+}
+
+const getConfirmButton = () => screen.getByRole('button', { name: 'Decline job' });
+
+test('a required reason of only spaces blocks the confirm button', () => {
+  renderSheet();
+  fireEvent.changeText(screen.getByLabelText('Reason'), '   ');
+  expect(getConfirmButton()).toBeDisabled();
+});
+
+test('an optional reason may be empty', () => {
+  renderSheet({ required: false });
+  fireEvent.press(getConfirmButton());
+  expect(onConfirm).toHaveBeenCalledWith('');
+});
+
+test('the preset and the free text are both sent', () => {
+  renderSheet();
+  fireEvent.changeText(screen.getByLabelText('Reason'), ' In Como today ');
+  fireEvent.press(screen.getByRole('radio', { name: 'Too far away' }));
+  fireEvent.press(getConfirmButton());
+  expect(onConfirm).toHaveBeenCalledWith('Too far away. In Como today');
+});
+
+test('a reason over the limit is kept and blocks the confirm button', () => {
+  renderSheet();
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'a'.repeat(1002));
+  expect(screen.getByText('Use at most 1000 characters (2 too many).')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('a'.repeat(1002));
+  expect(getConfirmButton()).toBeDisabled();
+});
