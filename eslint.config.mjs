@@ -21,13 +21,21 @@ const SCREEN_IMPORTS = { regex: '^[./]+/screens(/|$)', message: 'Only the naviga
 function restrictImports(files, patterns) {
   return {
     files,
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'src/testing/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
   };
 }
 
 export default defineConfig(
-  globalIgnores(['server/', '**/dist/', '**/.expo/', 'android/', 'ios/', 'src/services/api/generated/']),
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'android/',
+    'ios/',
+    'test-results/',
+    'src/services/api/generated/',
+  ]),
   expoConfig,
   {
     rules: {
@@ -45,6 +53,7 @@ export default defineConfig(
     rules: {
       ...typescriptEslint.configs.recommended.at(-1).rules,
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }],
     },
   },
