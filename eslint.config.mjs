@@ -44,6 +44,8 @@ export default defineConfig(
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // Playwright requires `({}, provide)` of a fixture that has no dependency.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // React Native renders text literally, so apostrophes need no HTML entity.
       'react/no-unescaped-entities': 'off',
     },

@@ -1,12 +1,13 @@
 // Worker processes inherit the time zone, so dates format identically on every machine.
 process.env.TZ = 'Europe/Rome';
 
-function createProject(platform) {
+function createProject(platform, otherPlatform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/mockNativeModules.ts'],
     clearMocks: true,
@@ -14,7 +15,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios', 'android'), createProject('android', 'ios')],
   // The first render of a test file compiles React Native's lazily loaded modules.
   testTimeout: 120_000,
 };
