@@ -1,0 +1,24 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from './src/context/AppProviders';
+import { RecoveryBoundary } from './src/navigation/RecoveryBoundary';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/device/types';
+
+// SessionProvider hides the splash screen once it has restored the session.
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <RecoveryBoundary>
+        <RootNavigator />
+      </RecoveryBoundary>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,25 @@
+import { createRecords, type MemoryRecords } from './records';
+import { createRouter, type Router } from './router';
+import { addAccountRoutes } from './routes/accounts';
+import { addBuildingRoutes } from './routes/buildings';
+import { addJobRoutes } from './routes/jobs';
+import { addSupplierRoutes } from './routes/suppliers';
+import { createSocketServer, type SocketServer } from './sockets';
+
+export * from './builders';
+export { HttpError, NetworkError } from './router';
+
+export interface MemoryServer extends Router, SocketServer {
+  records: MemoryRecords;
+}
+
+/** A server for screen tests. It stores and returns records, and enforces none of the real server's rules. */
+export function createMemoryServer(initialRecords: Partial<MemoryRecords> = {}): MemoryServer {
+  const router = createRouter();
+  const records = createRecords(initialRecords);
+  addAccountRoutes(router, records);
+  addBuildingRoutes(router, records);
+  addSupplierRoutes(router, records);
+  addJobRoutes(router, records);
+  return { ...router, ...createSocketServer(), records };
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { Tab, useTabOptions } from './tabs';
+
+export function SupplierTabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
