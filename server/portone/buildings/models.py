@@ -1,0 +1,27 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portone.core.models import Base
+from portone.core.search import build_folded_column
+
+
+class BuildingModel(Base):
+    __tablename__ = "buildings"
+    __table_args__ = (Index(None, "admin_id", "search_text", "id"), Index(None, "admin_id", "last_used_at", "id"))
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    admin_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    name: Mapped[str]
+    street: Mapped[str]
+    city: Mapped[str]
+    postcode: Mapped[str]
+    province: Mapped[str]
+    access_notes: Mapped[str | None]
+    qr_token: Mapped[str] = mapped_column(unique=True)
+    created_at: Mapped[datetime]
+    last_used_at: Mapped[datetime]
+    # Starts with the name, so it is also the alphabetical sort key.
+    search_text: Mapped[str] = mapped_column(build_folded_column("name", "street", "city", "postcode", "province"))

@@ -1,0 +1,40 @@
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from starlette.datastructures import Headers
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Receive, Scope, Send
+
+from portone.core.error_handlers import build_error_response
+from portone.core.schemas import ErrorBody
+
+
+@dataclass(frozen=True)
+class BodyLimit:
+    max_bytes: int
+    message: str
+
+
+JSON_BODY_LIMIT = BodyLimit(256 * 1024, "This is too much to send at once. The limit is 256 KB.")
+
+
+class BodyLimitMiddleware:
+    """Refuses a body whose declared size is over the limit without reading it; Starlette limits chunked bodies."""
+
+    def __init__(self, app: ASGIApp, limits_by_path: Mapping[str, BodyLimit]) -> None:
+        self.app = app
+        self.limits_by_path = limits_by_path
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        limit = self.limits_by_path.get(scope["path"], JSON_BODY_LIMIT)
+        content_length = Headers(scope=scope).get("content-length")
+        if content_length is None:
+            await RequestBodyLimitMiddleware(self.app, limit.max_bytes)(scope, receive, send)
+        elif int(content_length) > limit.max_bytes:
+            await build_error_response(413, ErrorBody(code="too_large", message=limit.message))(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)

@@ -1,0 +1,15 @@
+from datetime import UTC, datetime
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+ROME = ZoneInfo("Europe/Rome")
+
+
+class Clock(Protocol):
+    def get_time(self) -> datetime:
+        """Return the current time in UTC."""
+
+
+class SystemClock:
+    def get_time(self) -> datetime:
+        return datetime.now(UTC)

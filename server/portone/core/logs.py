@@ -1,0 +1,24 @@
+import logging
+
+import structlog
+from structlog.typing import Processor
+
+
+def configure_logging(level: int = logging.INFO) -> None:
+    """Write Portone's and the libraries' logs as one JSON object per line."""
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.format_exc_info,
+    ]
+    renderer = structlog.processors.JSONRenderer()
+    structlog.configure(
+        processors=[*processors, renderer],
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
+    )
+    handler = logging.StreamHandler()
+    handler.setFormatter(structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors))
+    logging.basicConfig(handlers=[handler], level=max(level, logging.WARNING), force=True)

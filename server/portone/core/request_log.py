@@ -1,0 +1,46 @@
+import secrets
+import time
+
+import structlog
+from starlette.datastructures import MutableHeaders
+from starlette.requests import ClientDisconnect
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from portone.core.error_handlers import handle_unexpected_error
+
+logger = structlog.get_logger()
+
+
+class RequestLogMiddleware:
+    """Gives each request an ID and logs its outcome. Headers, query strings and bodies are never logged."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        request_id = secrets.token_hex(8)
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+        start_time = time.perf_counter()
+        status_code: int | None = None
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                MutableHeaders(scope=message).append("X-Request-ID", request_id)
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_with_request_id)
+        except ClientDisconnect:
+            logger.info("client_disconnected")
+        except Exception as error:
+            if status_code is not None:
+                raise
+            await handle_unexpected_error(error)(scope, receive, send_with_request_id)
+        duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
+        logger.info("request", method=scope["method"], path=scope["path"], status=status_code, duration_ms=duration_ms)

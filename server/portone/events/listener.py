@@ -1,0 +1,45 @@
+import asyncio
+from contextlib import suppress
+
+import asyncpg
+import structlog
+from sqlalchemy import make_url
+
+from portone.events.hub import EventHub
+from portone.events.publisher import CHANNEL
+
+logger = structlog.get_logger()
+
+RECONNECT_DELAY_SECONDS = 0.5
+HEALTH_CHECK_INTERVAL_SECONDS = 15
+TIMEOUT_SECONDS = 10
+
+
+async def listen_forever(database_url: str, hub: EventHub) -> None:
+    """Feed `hub` from PostgreSQL's LISTEN, reconnecting whenever the connection is lost."""
+    dsn = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    while True:
+        try:
+            await listen_until_disconnected(dsn, hub)
+        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, asyncpg.InternalClientError) as error:
+            logger.warning("listener_disconnected", error_type=type(error).__name__)
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+async def listen_until_disconnected(dsn: str, hub: EventHub) -> None:
+    connection = await asyncpg.connect(dsn, timeout=TIMEOUT_SECONDS, command_timeout=TIMEOUT_SECONDS)
+    disconnected = asyncio.Event()
+    connection.add_termination_listener(lambda _: disconnected.set())
+    try:
+        await connection.add_listener(
+            CHANNEL, lambda _connection, _pid, _channel, payload: hub.dispatch_envelope(str(payload))
+        )
+        # Events published while nothing was listening are lost.
+        hub.request_refetch()
+        while not disconnected.is_set():
+            # A connection that the network dropped silently fails only when it is used.
+            await connection.execute("SELECT 1")
+            with suppress(TimeoutError):
+                await asyncio.wait_for(disconnected.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
+    finally:
+        connection.terminate()

@@ -1,0 +1,29 @@
+"""Formats the values that notifications quote."""
+
+from datetime import datetime, timedelta
+
+from portone.core.clock import ROME
+
+MAX_PUSH_BODY_LENGTH = 300
+
+
+def format_time(time: datetime) -> str:
+    """Format `time` in Rome, where the buildings are."""
+    return f"{time.astimezone(ROME):%H:%M}"
+
+
+def format_duration(duration: timedelta) -> str:
+    hours, minutes = divmod(duration // timedelta(minutes=1), 60)
+    if not hours:
+        return f"{minutes} min"
+    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+
+
+def format_euros(cents: int) -> str:
+    euros, remainder = divmod(abs(cents), 100)
+    return f"{'−' if cents < 0 else ''}€{euros:,}.{remainder:02}"
+
+
+def shorten_push_body(text: str) -> str:
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_PUSH_BODY_LENGTH else line[: MAX_PUSH_BODY_LENGTH - 1] + "…"

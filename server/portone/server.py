@@ -1,0 +1,20 @@
+import uvicorn
+from fastapi import FastAPI
+
+# Clients send only their token on the socket.
+MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
+
+
+def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    config = uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+        timeout_keep_alive=75,
+        timeout_graceful_shutdown=10,
+    )
+    return uvicorn.Server(config)
