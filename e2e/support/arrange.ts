@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import type {
+  Building,
+  BuildingInput,
+  DuvriVersion,
+  FileKind,
+  Job,
+  JobInput,
+  ProfileInput,
+  ScanResult,
+  SignInResult,
+} from '../../src/types/api';
 import { createApiClient, type ApiClient } from './api';
 import type { SampleFile } from './sampleFiles';
-
-interface Entity {
-  id: string;
-}
 
 export interface Account {
   id: string;
@@ -17,14 +24,11 @@ export interface Account {
 export interface JobScene {
   admin: Account;
   supplier: Account;
-  building: Entity & { name: string; qrToken: string };
-  job: Entity;
+  building: Building;
+  job: Job;
 }
 
-/** Request fields that replace or extend the defaults. */
-type Fields = Record<string, unknown>;
-
-export type JobSceneOverrides = Partial<Omit<JobScene, 'job'>> & { job?: Fields };
+export type JobSceneOverrides = Partial<Omit<JobScene, 'job'>> & { job?: Partial<JobInput> };
 
 /** Creates data through the API. Every account has a unique address, so tests can share a server. */
 export class Arranger {
@@ -35,14 +39,13 @@ export class Arranger {
   }
 
   async signIn(email: string): Promise<Account> {
-    const { token, user } = await createApiClient(this.serverUrl).post<{ token: string; user: Entity }>(
-      '/auth/google',
-      { idToken: email },
-    );
+    const { token, user } = await createApiClient(this.serverUrl).post<SignInResult>('/auth/google', {
+      idToken: email,
+    });
     return { id: user.id, email, api: createApiClient(this.serverUrl, token) };
   }
 
-  async createAdmin(profile: Fields = {}): Promise<Account> {
+  async createAdmin(profile: Partial<ProfileInput> = {}): Promise<Account> {
     const admin = await this.signIn(this.createEmail('giulia'));
     await admin.api.put('/me', {
       role: 'admin',
@@ -55,7 +58,7 @@ export class Arranger {
   }
 
   /** Creates a supplier, and links it to `admin` unless that is null. */
-  async createSupplier(admin: Account | null, profile: Fields = {}): Promise<Account> {
+  async createSupplier(admin: Account | null, profile: Partial<ProfileInput> = {}): Promise<Account> {
     const supplier = await this.signIn(this.createEmail('marco'));
     const { trade = 'Plumbing' } = profile;
     await supplier.api.put('/me', {
@@ -72,7 +75,7 @@ export class Arranger {
     return supplier;
   }
 
-  createBuilding(admin: Account, fields: Fields = {}): Promise<JobScene['building']> {
+  createBuilding(admin: Account, fields: Partial<BuildingInput> = {}): Promise<Building> {
     return admin.api.post('/buildings', {
       name: 'Condominio Aurora',
       street: 'Via Saragozza 42',
@@ -89,7 +92,7 @@ export class Arranger {
     const admin = overrides.admin ?? (await this.createAdmin());
     const supplier = overrides.supplier ?? (await this.createSupplier(admin));
     const building = overrides.building ?? (await this.createBuilding(admin));
-    const job = await admin.api.post<JobScene['job']>('/jobs', {
+    const job = await admin.api.post<Job>('/jobs', {
       id: randomUUID(),
       buildingId: building.id,
       supplierId: supplier.id,
@@ -106,8 +109,18 @@ export class Arranger {
     return { ...scene, job: await scene.supplier.api.post(`/jobs/${scene.job.id}/accept`) };
   }
 
+  async publishDuvri(admin: Account, building: Building, pdf: SampleFile): Promise<DuvriVersion> {
+    const fileKey = await this.uploadFile(admin, 'duvri', pdf);
+    return admin.api.post(`/buildings/${building.id}/duvri-versions`, { fileKey });
+  }
+
+  /** Checks the supplier in, or out if a visit is open and the last scan is more than 60 seconds old. */
+  scanQrCode({ supplier, building, job }: JobScene): Promise<ScanResult> {
+    return supplier.api.post(`/jobs/${job.id}/visits`, { scan: `b1:${building.qrToken}` });
+  }
+
   /** Resolves to the `fileKey`. */
-  async uploadFile(account: Account, kind: 'photo' | 'document' | 'duvri', file: SampleFile): Promise<string> {
+  async uploadFile(account: Account, kind: FileKind, file: SampleFile): Promise<string> {
     const form = new FormData();
     form.append('kind', kind);
     form.append('mime', file.mimeType);

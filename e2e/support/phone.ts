@@ -77,10 +77,15 @@ export async function launchPhone(
     async goOnline() {
       isOffline = false;
       await context.setOffline(false);
+      await page.evaluate(() => window.dispatchEvent(new Event('online')));
     },
 
     async restart() {
       await page.goto(serverUrl);
+      if (isOffline) {
+        // A navigation resets navigator.onLine to true, although requests still fail.
+        await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+      }
     },
   };
 }
