@@ -31,7 +31,8 @@ export interface ButtonAction {
   icon?: IconName;
 }
 
-interface ButtonProps extends ButtonAction {
+interface ButtonProps extends Omit<ButtonAction, 'onPress'> {
+  onPress?: () => void;
   variant?: ButtonVariant;
   /** `large` belongs in action bars and sheets, `small` inside cards. */
   size?: 'large' | 'small';
@@ -64,7 +65,7 @@ export function Button({
       aria-label={accessibleName}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={[
         styles.button,
         fill !== undefined && [

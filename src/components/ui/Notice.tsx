@@ -15,7 +15,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: Tone;
   title?: string;
   message?: string | null;

@@ -3,6 +3,8 @@ import { FlatList, Text } from 'react-native';
 
 import { PagedList } from './PagedList';
 
+jest.useFakeTimers();
+
 const refetch = jest.fn(async () => {});
 const fetchNextPage = jest.fn(async () => {});
 

@@ -2,6 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ReasonSheet } from './ReasonSheet';
 
+jest.useFakeTimers();
+
 const onConfirm = jest.fn();
 
 function renderSheet(props = {}) {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, type ScreenProps } from './Screen';
@@ -8,13 +8,20 @@ import { useRefreshControl, type RefreshableQuery } from './useRefreshControl';
 interface ScrollContentProps {
   /** The query that pull-to-refresh refetches. */
   refreshQuery?: RefreshableQuery;
+  /** The content scrolls to its top whenever this value changes. */
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
 /** Scrolling content with the page gutter and a uniform gap between children. */
-export function ScrollContent({ refreshQuery, children }: ScrollContentProps): ReactElement {
+export function ScrollContent({ refreshQuery, scrollResetKey, children }: ScrollContentProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <ScrollView
+      ref={scrollView}
       contentContainerStyle={useContentStyle()}
       refreshControl={useRefreshControl(refreshQuery)}
       keyboardShouldPersistTaps="handled"
@@ -26,12 +33,15 @@ export function ScrollContent({ refreshQuery, children }: ScrollContentProps): R
 
 export function ScrollScreen({
   refreshQuery,
+  scrollResetKey,
   children,
   ...screenProps
 }: ScreenProps & ScrollContentProps): ReactElement {
   return (
     <Screen {...screenProps}>
-      <ScrollContent refreshQuery={refreshQuery}>{children}</ScrollContent>
+      <ScrollContent refreshQuery={refreshQuery} scrollResetKey={scrollResetKey}>
+        {children}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,255 @@
+import { randomUUID } from 'node:crypto';
+
+import { captureScreen, createPdf, createPhoto, expect, test } from '../support';
+import { getJobCard, getVisibleText, submitSampleStatement } from '../support/jobs';
+
+const LONG_NAME =
+  'Supercondominio Residenza Giardini di Villa Sant’Ambrogio degli Arcimboldi, scale A-B-C-D e autorimesse interrate ovest';
+const LONG_COMPANY =
+  'Impresa Termoidraulica Fratelli Castelnuovo-Tedeschi di Gianfrancesco e Pierdomenico Castelnuovo-Tedeschi & C. S.n.c.';
+
+// An incoming notification would cover the header.
+const WITHOUT_NOTIFICATIONS = { notificationsEnabled: false };
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function captureWhenVisible(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function captureBottom(page, locator, name) {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await captureScreen(page, name);
+}
+
+/** One administrator and one supplier with a closed, a submitted, an on-site and an offered job. */
+async function createJobsInEachStatus(arrange) {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const supplier = await arrange.createSupplier(admin, WITHOUT_NOTIFICATIONS);
+  async function createAcceptedJob(buildingFields, job) {
+    const building = await arrange.createBuilding(admin, buildingFields);
+    return arrange.createAcceptedJob({ admin, supplier, building, job });
+  }
+
+  const closed = await createAcceptedJob({ name: 'Casa Navigli' }, { workType: 'Heating', urgency: 'normal' });
+  await admin.api.post(`/jobs/${closed.job.id}/statement/approve`, {
+    revision: (await submitSampleStatement(closed)).revision,
+  });
+  const submitted = await createAcceptedJob({ name: 'Palazzo Verdi' }, { workType: 'Electrical', urgency: 'normal' });
+  await submitSampleStatement(submitted);
+  const onSite = await createAcceptedJob(
+    { name: 'Residenza dei Tigli' },
+    { workType: 'Lift', urgency: 'normal', damageDescription: 'The lift stops between the second and third floors.' },
+  );
+  await arrange.scanQrCode(onSite);
+  await supplier.api.post(`/jobs/${onSite.job.id}/updates`, { id: randomUUID(), status: 'in_progress' });
+  const offered = await arrange.createOfferedJob({ admin, supplier });
+  await supplier.api.post(`/jobs/${offered.job.id}/seen`);
+  return { admin, supplier, submitted };
+}
+
+test('administrator: first run', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const { page } = await openPhone(admin);
+  await captureWhenVisible(page, 'Add building', 'jobs-admin-first-run');
+
+  await arrange.createBuilding(admin);
+  await admin.api.post('/suppliers', { email: arrange.createEmail(), trade: 'Plumbing' });
+  await captureWhenVisible(page, 'Add another supplier', 'jobs-admin-first-run-invited');
+});
+
+test('administrator: lists and details', async ({ arrange, openPhone }) => {
+  const { admin } = await createJobsInEachStatus(arrange);
+  const { page } = await openPhone(admin);
+  await captureWhenVisible(page, 'Seen by', 'jobs-admin-open');
+
+  await getJobCard(page, 'Palazzo Verdi').click();
+  await captureWhenVisible(page, 'Statement sent', 'job-admin-submitted');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'On site: 1').click();
+  await captureWhenVisible(page, 'Show all', 'jobs-admin-on-site');
+  await getJobCard(page, 'Residenza dei Tigli').click();
+  await captureWhenVisible(page, 'on site now', 'job-admin-on-site');
+  await captureBottom(page, getButton(page, 'Cancel job'), 'job-admin-on-site-actions');
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Done' }).click();
+  await captureWhenVisible(page, 'Casa Navigli', 'jobs-admin-done');
+  await getJobCard(page, 'Casa Navigli').click();
+  await captureWhenVisible(page, 'Statement sent', 'job-admin-closed');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('garibaldi');
+  await captureWhenVisible(page, 'No results', 'jobs-admin-no-results');
+});
+
+test('administrator: an offer and its backups', async ({ arrange, openPhone, clock }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const backup = await arrange.createSupplier(admin, { displayName: 'Sara Gallo', company: 'Termoidraulica Gallo' });
+  const { supplier, job } = await arrange.createOfferedJob({ admin, job: { fallbackSupplierIds: [backup.id] } });
+  const { page } = await openPhone(admin);
+  await page.getByRole('radio', { name: 'Needs you' }).click();
+  await captureWhenVisible(page, 'Nothing needs you', 'jobs-admin-nothing-needed');
+  await page.getByRole('radio', { name: 'Open' }).click();
+  await getJobCard(page).click();
+  await captureWhenVisible(page, 'Backup suppliers', 'job-admin-offered');
+
+  await supplier.api.post(`/jobs/${job.id}/decline`, { reason: 'Busy on another job' });
+  await expect(page.getByRole('heading', { name: 'Earlier offers' })).toBeVisible();
+  await clock.advance(11 * 60);
+  await captureWhenVisible(page, /^No reply for/, 'job-admin-unanswered');
+  await captureBottom(page, page.getByRole('heading', { name: 'Earlier offers' }), 'job-admin-earlier-offers');
+
+  const { items } = await backup.api.get('/jobs');
+  await backup.api.post(`/jobs/${items[0].id}/accept`, { arrivalMinutes: 30 });
+  await captureWhenVisible(page, /^Arriving by/, 'job-admin-accepted');
+
+  await getButton(page, 'Cancel job').click();
+  await captureWhenVisible(page, 'Cancel this job?', 'job-admin-cancel-sheet');
+  await page.getByRole('radio', { name: 'Solved another way' }).click();
+  await getButton(page, 'Yes, cancel job').click();
+  await captureWhenVisible(page, 'Job cancelled', 'job-admin-cancelled');
+});
+
+test('administrator: declined and unanswered offers', async ({ arrange, openPhone, clock }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const supplier = await arrange.createSupplier(null);
+  await admin.api.post('/suppliers', { email: supplier.email, trade: 'Plumbing', phone: '+39 333 555 0101' });
+  const building = await arrange.createBuilding(admin, { name: 'Palazzo Verdi' });
+  await arrange.createOfferedJob({ admin, supplier, building });
+  const { job } = await arrange.createOfferedJob({ admin, supplier });
+  await supplier.api.post(`/jobs/${job.id}/decline`, { reason: 'Busy on another job' });
+  await clock.advance(12 * 60);
+  await expect.poll(async () => (await admin.api.get('/jobs/counts')).needsAttention).toBe(2);
+  const { page } = await openPhone(admin);
+
+  await page.getByRole('radio', { name: 'Needs you' }).click();
+  await captureWhenVisible(page, 'No reply from', 'jobs-admin-needs-you');
+  await getJobCard(page).click();
+  await captureWhenVisible(page, 'Offer declined', 'job-admin-declined');
+});
+
+test('supplier: no jobs', async ({ arrange, openPhone }) => {
+  const { page } = await openPhone(await arrange.createSupplier(null));
+  await captureWhenVisible(page, 'No jobs yet', 'jobs-supplier-empty');
+});
+
+test('supplier: lists and details', async ({ arrange, openPhone }) => {
+  const { admin, supplier, submitted } = await createJobsInEachStatus(arrange);
+  const phone = await openPhone(supplier);
+  const { page } = phone;
+  await captureWhenVisible(page, 'View offer', 'jobs-supplier');
+  await captureBottom(page, page.getByRole('heading', { name: 'Completed' }), 'jobs-supplier-completed');
+
+  await getJobCard(page, 'Casa Navigli').click();
+  await captureWhenVisible(page, /^Approved · /, 'job-supplier-closed');
+  await getButton(page, 'Back').click();
+
+  await getJobCard(page, 'Palazzo Verdi').click();
+  await captureWhenVisible(page, 'Access notes', 'job-supplier-submitted');
+  await admin.api.post(`/jobs/${submitted.job.id}/statement/return`, {
+    revision: 1,
+    comment: 'Please list the cable by the metre.',
+  });
+  await captureWhenVisible(page, 'Scan to check in', 'job-supplier-returned');
+  await getButton(page, 'Back').click();
+
+  await getJobCard(page, 'Residenza dei Tigli').last().click();
+  await expect(getVisibleText(page, 'on site now')).toBeVisible();
+  await phone.goOffline();
+  await captureWhenVisible(page, /^Offline/, 'job-supplier-on-site-offline');
+});
+
+test('supplier: from offer to active job', async ({ arrange, openPhone, browser }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const fileKeys = [
+    await arrange.uploadFile(admin, 'photo', await createPhoto(browser, 0)),
+    await arrange.uploadFile(admin, 'photo', await createPhoto(browser, 1)),
+  ];
+  const { supplier, building } = await arrange.createOfferedJob({
+    admin,
+    job: { fileKeys, adminNotes: 'The porter has closed the main valve.' },
+  });
+  await arrange.publishDuvri(admin, building, await createPdf(browser));
+  const { page } = await openPhone(supplier);
+  await getButton(page, 'View offer').click();
+  await captureWhenVisible(page, 'Open in maps', 'job-supplier-offer');
+
+  await getButton(page, 'Decline').click();
+  await captureWhenVisible(page, 'Decline this job?', 'job-supplier-decline-sheet');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('radio', { name: '30 min' }).click();
+  await getButton(page, 'Accept job').click();
+  await captureWhenVisible(page, 'The job is yours', 'job-supplier-accepted');
+
+  await getButton(page, 'Go to job').click();
+  await captureWhenVisible(page, 'Scan to check in', 'job-supplier-active');
+  await captureBottom(page, page.getByRole('button', { name: 'Work report' }), 'job-supplier-active-sections');
+  await page.getByRole('button', { name: 'Arriving by' }).click();
+  await captureWhenVisible(page, 'Update estimate', 'job-supplier-arrival-sheet');
+});
+
+test('supplier: an offer with a deadline', async ({ arrange, openPhone, clock }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const backup = await arrange.createSupplier(admin, { company: 'Termoidraulica Gallo' });
+  const { supplier } = await arrange.createOfferedJob({
+    admin,
+    job: { fallbackSupplierIds: [backup.id], offerTimeoutMinutes: 5 },
+  });
+  const phone = await openPhone(supplier);
+  const { page } = phone;
+  await getButton(page, 'View offer').click();
+  await captureWhenVisible(page, 'or it goes to another supplier', 'job-supplier-offer-deadline');
+
+  await phone.goOffline();
+  await getButton(page, 'Accept job').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'job-supplier-accept-offline');
+
+  await clock.advance(6 * 60);
+  await phone.goOnline();
+  await captureWhenVisible(page, 'Offer expired', 'job-supplier-expired');
+});
+
+test('long names', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin({ displayName: LONG_NAME, company: LONG_COMPANY });
+  const supplier = await arrange.createSupplier(admin, { displayName: LONG_NAME, company: LONG_COMPANY });
+  const building = await arrange.createBuilding(admin, { name: LONG_NAME, street: LONG_NAME });
+  await arrange.createOfferedJob({ admin, supplier, building, job: { workType: LONG_COMPANY } });
+
+  const { page: adminPage } = await openPhone(admin);
+  await captureWhenVisible(adminPage, 'Sent to', 'jobs-admin-long-names');
+  await getJobCard(adminPage, LONG_NAME).click();
+  await captureWhenVisible(adminPage, 'Waiting for a reply', 'job-admin-long-names');
+
+  const { page } = await openPhone(supplier);
+  await captureWhenVisible(page, 'View offer', 'jobs-supplier-long-names');
+  await getButton(page, 'View offer').click();
+  await captureWhenVisible(page, 'Open in maps', 'job-supplier-offer-long-names');
+  await getButton(page, 'Accept job').click();
+  await getButton(page, 'Go to job').click();
+  await captureWhenVisible(page, 'Scan to check in', 'job-supplier-active-long-names');
+});
+
+test('loading and error', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const phone = await openPhone();
+  const { page } = phone;
+  let releaseRequests;
+  const requestsReleased = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(/\/jobs(\?|\/counts)/, async (route) => {
+    await requestsReleased;
+    await route.fulfill({ status: 503 });
+  });
+
+  await phone.signIn(admin.email);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'jobs-loading');
+
+  releaseRequests();
+  await captureWhenVisible(page, 'Retry', 'jobs-error');
+});

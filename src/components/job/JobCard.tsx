@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { JobSummary } from '../../types/api';
+import { isUrgentNow } from '../../utils/jobs';
+import { joinParts } from '../../utils/text';
+import { getWorkTypeIcon } from '../../utils/workTypes';
+import { Card, Divider, IconText, ListRow, Tag, TagRow, type IconTextProps } from '../ui';
+
+interface JobCardProps {
+  job: JobSummary;
+  tags: ReactNode;
+  activity: IconTextProps;
+  footer?: ReactNode;
+}
+
+/** The layout that both roles' job cards share. Tapping it opens the job. */
+export function JobCard({ job, tags, activity, footer }: JobCardProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card urgent={isUrgentNow(job)} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} footer={footer}>
+      <ListRow
+        icon={getWorkTypeIcon(job.workType)}
+        tone={job.closedAt && !footer ? 'neutral' : 'info'}
+        title={job.building.name}
+        subtitle={joinParts(job.workType, job.building.city)}
+        chevron
+      />
+      <TagRow>
+        {tags}
+        {job.onSiteSince !== null && <Tag label="On site" icon="location" tone="success" />}
+      </TagRow>
+      <Divider />
+      <IconText {...activity} numberOfLines={2} />
+    </Card>
+  );
+}

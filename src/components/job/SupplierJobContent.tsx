@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import type { JobPreview } from '../../hooks/job/useJob';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { Notice } from '../ui';
+import { AddressCard } from './AddressCard';
+import { AdministratorCard } from './AdministratorCard';
+import { ArrivalCard } from './ArrivalCard';
+import { DamageCard } from './DamageCard';
+import { JobSectionRows } from './JobSectionRows';
+import { getSupplierNotice } from './statusNotices';
+
+interface SupplierJobContentProps {
+  job: JobPreview;
+}
+
+/** The cards of the supplier's job detail: the damage leads an offer, the next steps lead an accepted job. */
+export function SupplierJobContent({ job }: SupplierJobContentProps): ReactElement {
+  const notice = getSupplierNotice(job, useNow(), useFormatters());
+  const isOnTheWay = job.allowedActions.includes('set_arrival') && job.visits?.count === 0 && !job.statement;
+  return (
+    <>
+      {notice && <Notice prominent {...notice} />}
+      {job.acceptedAt === null ? (
+        <>
+          <DamageCard job={job} prominent />
+          <AddressCard job={job} />
+        </>
+      ) : (
+        <>
+          {isOnTheWay && <ArrivalCard job={job} />}
+          <AddressCard job={job} compact />
+          <DamageCard job={job} />
+          <JobSectionRows job={job} />
+        </>
+      )}
+      <AdministratorCard job={job} />
+    </>
+  );
+}

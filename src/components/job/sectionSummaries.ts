@@ -1,0 +1,52 @@
+import type { Job, JobDuvri, ReportTotals, StatementState, UpdateTotals } from '../../types/api';
+import { formatDate, formatDuration } from '../../utils/dates';
+import type { Formatters } from '../../utils/numbers';
+import { PROGRESS_STATUS_LABELS } from '../../utils/progressStatus';
+import { formatCount, joinParts } from '../../utils/text';
+
+const STATEMENT_STATE_LABELS: Record<StatementState, string> = {
+  submitted: 'Awaiting approval',
+  approved: 'Approved',
+  returned: 'Returned',
+};
+
+export function describeDuvri(duvri: JobDuvri | null): string {
+  if (duvri === null) {
+    return 'None on file for this building';
+  }
+  return joinParts(duvri.ackAt ? 'Read' : 'Read it before you check in', `version of ${formatDate(duvri.uploadedAt)}`);
+}
+
+export function describeVisits({ visits, onSiteSince }: Job): string {
+  if (visits.count === 0) {
+    return 'None yet';
+  }
+  return joinParts(
+    formatCount(visits.count, 'visit'),
+    visits.totalSeconds > 0 && formatDuration(visits.totalSeconds),
+    onSiteSince && 'on site now',
+    visits.autoClosedCount > 0 && `${visits.autoClosedCount} auto-closed`,
+  );
+}
+
+export function describeUpdates({ lastStatus, photoCount }: UpdateTotals): string {
+  return lastStatus
+    ? joinParts(PROGRESS_STATUS_LABELS[lastStatus], photoCount > 0 && formatCount(photoCount, 'photo'))
+    : 'None yet';
+}
+
+export function describeReport(report: ReportTotals, { formatHours, formatMoney }: Formatters): string {
+  return report.lineCount === 0
+    ? 'No hours or materials yet'
+    : joinParts(formatHours(report.labourHours), `${formatMoney(report.materialsCents)} materials`);
+}
+
+export function describeStatement(job: Job, { formatMoney }: Formatters): string {
+  if (job.statement) {
+    return joinParts(STATEMENT_STATE_LABELS[job.statement.state], formatMoney(job.statement.totalCents));
+  }
+  if (!job.allowedActions.includes('submit_statement')) {
+    return 'Not submitted';
+  }
+  return job.onSiteSince ? 'Submit after you check out' : 'Submit when the work is done';
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { AdminJobActions } from '../../components/job/AdminJobActions';
+import { DamageCard } from '../../components/job/DamageCard';
+import { JobDetailError, JobDetailFallback } from '../../components/job/JobDetailFallback';
+import { JobSectionRows } from '../../components/job/JobSectionRows';
+import { JobStatusTag } from '../../components/job/JobTags';
+import { BackupSuppliersCard, CurrentOfferCard, EarlierOffers } from '../../components/job/OfferTracking';
+import { getAdminNotice } from '../../components/job/statusNotices';
+import { ActionBar, Button, Card, DetailHeader, IconText, ListRow, Notice, ScrollScreen } from '../../components/ui';
+import { useFollowLatestAttempt } from '../../hooks/job/useFollowLatestAttempt';
+import { useJobPreview } from '../../hooks/job/useJob';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { formatFullAddress } from '../../utils/address';
+import { formatJobTitle, needsAnotherSupplier } from '../../utils/jobs';
+
+export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps<'JobDetail'>): ReactElement {
+  const { jobId } = route.params;
+  const { query, job } = useJobPreview(jobId);
+  const formatters = useFormatters();
+  const now = useNow();
+  useFollowLatestAttempt(job);
+  if (!job) {
+    return <JobDetailFallback query={query} />;
+  }
+
+  const reassignBar = needsAnotherSupplier(job) && (
+    <ActionBar>
+      <Button label="Offer to another supplier" onPress={() => navigation.navigate('ReassignJob', { jobId })} />
+    </ActionBar>
+  );
+  const approveBar = job.allowedActions.includes('approve_statement') && (
+    <ActionBar>
+      <Button label="Review statement" onPress={() => navigation.navigate('Statement', { jobId })} />
+    </ActionBar>
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <DetailHeader
+          title={formatJobTitle(job)}
+          subtitle={job.building.name}
+          right={<JobStatusTag status={job.status} />}
+        />
+      }
+      footer={reassignBar || approveBar}
+      refreshQuery={query}
+      scrollResetKey={`${job.id}:${job.status}`}
+    >
+      <JobDetailError query={query} />
+      <Notice prominent {...getAdminNotice(job, now, formatters)} />
+      <CurrentOfferCard job={job} />
+      <BackupSuppliersCard job={job} />
+      <DamageCard job={job}>
+        {job.adminNotes !== null && <IconText icon="document-text-outline" text={job.adminNotes} />}
+      </DamageCard>
+      {job.acceptedAt !== null && <JobSectionRows job={job} />}
+      <Card onPress={() => navigation.navigate('BuildingDetail', { buildingId: job.buildingId })}>
+        <ListRow
+          icon="business"
+          title={job.building.name}
+          subtitle={formatFullAddress(job.building)}
+          maxLineCount={0}
+          chevron
+        />
+      </Card>
+      <EarlierOffers job={job} />
+      <AdminJobActions job={job} />
+    </ScrollScreen>
+  );
+}
