@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -50,4 +51,19 @@ export function usePagedList<Item>({
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { query, items };
+}
+
+/** Returns the item `id` from the most recently fetched list under `listsKey` that holds it. */
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listsKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: listsKey })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap((query) => (query.state.data as PagedData<Item> | undefined)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
 }

@@ -7,9 +7,9 @@ import type { Router } from '../router';
 export function addSupplierRoutes({ addRoute }: Router, records: MemoryRecords): void {
   addRoute('GET', '/suppliers', ({ query }) =>
     getPage(
-      records.suppliers.filter((link) =>
-        matchesSearch(query.search, link.company, link.displayName, link.email, link.trade),
-      ),
+      records.suppliers
+        .filter(({ status }) => !query.status || status === query.status)
+        .filter((link) => matchesSearch(query.search, link.company, link.displayName, link.email, link.trade)),
       query,
     ),
   );

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import type { SupplierLink } from '../../types/api';
+import { formatDate } from '../../utils/dates';
+import { getSupplierLinkName } from '../../utils/suppliers';
+import { CallButton } from '../job/CallButton';
+import { Avatar, Card, Divider, IconText, ListRow } from '../ui';
+import { SupplierLinkTags } from './SupplierLinkTags';
+
+interface SupplierOverviewProps {
+  link: SupplierLink;
+}
+
+export function SupplierOverview({ link }: SupplierOverviewProps): ReactElement {
+  const name = getSupplierLinkName(link);
+  const isInvited = link.status === 'invited';
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={name} tone={isInvited ? 'neutral' : 'info'} />}
+        title={link.displayName ?? 'Has not joined yet'}
+        subtitle={`${isInvited ? 'Invited' : 'Added'} on ${formatDate(link.createdAt)}`}
+        trailing={<CallButton party={{ displayName: name, company: null, phone: link.contactPhone }} />}
+      />
+      <SupplierLinkTags link={link} />
+      <Divider />
+      <View style={styles.contacts}>
+        <IconText icon="mail" text={link.email} />
+        <IconText icon="call" text={link.contactPhone ?? 'No phone number yet'} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  contacts: { gap: spacing.sm },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+
+import { RemovalSheet } from '../../components/form/RemovalSheet';
+import { Avatar, Card, DetailHeader, EmptyState, IconButton, ListRow, PagedList, Screen } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useAdministratorList, useRemoveAdministrator } from '../../hooks/account/useAdministrators';
+import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import type { AdministratorLink } from '../../types/api';
+import { joinParts } from '../../utils/text';
+
+function getAdministratorName({ company, displayName }: AdministratorLink): string {
+  return company ?? displayName;
+}
+
+export function AdministratorsScreen(): ReactElement {
+  const { snackbar } = useServices();
+  const user = useCurrentUser();
+  const list = useAdministratorList();
+  // The selection outlives `isConfirming`, so that the sheet keeps its text while it closes.
+  const [selection, setSelection] = useState({ linkId: '', name: '' });
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useRemoveAdministrator(selection.linkId);
+
+  function confirmRemoval(link: AdministratorLink): void {
+    setSelection({ linkId: link.id, name: getAdministratorName(link) });
+    setIsConfirming(true);
+  }
+
+  function renderAdministrator(link: AdministratorLink): ReactElement {
+    const name = getAdministratorName(link);
+    return (
+      <Card>
+        <ListRow
+          leading={<Avatar name={name} tone="active" />}
+          title={name}
+          subtitle={joinParts(link.company && link.displayName, link.email)}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={`Remove ${name}`}
+              onPress={() => confirmRemoval(link)}
+            />
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Screen header={<DetailHeader title="Administrators" subtitle="Who can send you jobs" />}>
+      <PagedList
+        {...list}
+        getKey={(link) => link.id}
+        renderItem={renderAdministrator}
+        empty={
+          <EmptyState
+            icon="people"
+            title="No administrators yet"
+            message={`Ask an administrator to add you as a supplier with the address ${user.email}.`}
+          />
+        }
+      />
+      <RemovalSheet
+        visible={isConfirming}
+        title={`Remove ${selection.name}?`}
+        message="They will no longer be able to send you jobs. Your past jobs stay readable."
+        confirmLabel="Yes, remove"
+        removal={removal}
+        onClose={() => setIsConfirming(false)}
+        onRemoved={() => snackbar.show('Administrator removed')}
+      />
+    </Screen>
+  );
+}
