@@ -44,6 +44,7 @@ export const queryKeys = {
     ranking: (filters: object) => ['suppliers', 'ranking', filters] as const,
   },
   administrators: ['administrators'],
+  localFile: (fileKey: string | undefined) => ['localFile', fileKey] as const,
 } as const;
 
 /** Returns the keys that a live `change` event invalidates. Without a `jobId`, a job's topic covers every job. */

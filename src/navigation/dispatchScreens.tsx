@@ -1,3 +1,6 @@
-import type { FeatureScreens } from './stack';
+import { DocumentViewerScreen } from '../screens/shared/DocumentViewerScreen';
+import { Stack, type FeatureScreens } from './stack';
 
-export const dispatchScreens: FeatureScreens = {};
+export const dispatchScreens: FeatureScreens = {
+  shared: <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />,
+};

@@ -1,0 +1,99 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { usePhotoPicker, type PhotoOrigin, type PhotoPickerOptions } from '../../hooks/file/usePhotoPicker';
+import { layout } from '../../theme';
+import { BottomSheet, Button, Divider, IconText, ListRow, Notice, type ButtonVariant } from '../ui';
+
+export const MAX_PHOTO_COUNT = 10;
+
+interface AddPhotosButtonProps extends Omit<PhotoPickerOptions, 'remainingCount'> {
+  /** Number of photos that the form already holds. */
+  photoCount: number;
+  variant?: ButtonVariant;
+  disabled?: boolean;
+}
+
+/** Offers the camera and the gallery, and explains the photo limit and a failure. Give its parent a `gap`. */
+export function AddPhotosButton({
+  directory,
+  photoCount,
+  onAdd,
+  variant = 'text',
+  disabled,
+}: AddPhotosButtonProps): ReactElement {
+  const { links } = useServices();
+  const remainingCount = MAX_PHOTO_COUNT - photoCount;
+  const { addPhotos, isAdding, failure } = usePhotoPicker({ directory, remainingCount, onAdd });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const chosenOrigin = useRef<PhotoOrigin | null>(null);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  function closeSheet(origin: PhotoOrigin | null): void {
+    chosenOrigin.current = origin;
+    setIsSheetVisible(false);
+  }
+
+  // iOS cannot present the picker while the sheet is still closing.
+  function openPicker(): void {
+    if (chosenOrigin.current) {
+      void addPhotos(chosenOrigin.current);
+      chosenOrigin.current = null;
+    }
+  }
+
+  return (
+    <>
+      {failure === 'cameraDenied' && (
+        <Notice
+          tone="warning"
+          icon="camera"
+          message="Portone may not use the camera. Allow it in Settings, or choose a photo from the gallery."
+          action={{ label: 'Open settings', onPress: () => void links.openSettings() }}
+        />
+      )}
+      {failure === 'unreadable' && (
+        <Notice
+          tone="danger"
+          message="A photo could not be added. Check that the phone has free space, and try again."
+        />
+      )}
+      {remainingCount > 0 ? (
+        <Button
+          label="Add photos"
+          icon="camera-outline"
+          variant={variant}
+          size="small"
+          loading={isAdding}
+          disabled={disabled}
+          onPress={openSheet}
+          style={variant === 'text' && styles.textButton}
+        />
+      ) : (
+        <View style={styles.limit}>
+          <IconText icon="images-outline" text={`${MAX_PHOTO_COUNT} photos is the limit. Remove one to add another.`} />
+        </View>
+      )}
+      <BottomSheet title="Add photos" visible={isSheetVisible} onClose={() => closeSheet(null)} onHidden={openPicker}>
+        <ListRow icon="camera" title="Take a photo" onPress={() => closeSheet('camera')} />
+        <Divider />
+        <ListRow
+          icon="images"
+          title="Choose from gallery"
+          subtitle={`Up to ${remainingCount}${photoCount > 0 ? ' more' : ''}`}
+          onPress={() => closeSheet('gallery')}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  textButton: { alignSelf: 'flex-start' },
+  limit: { minHeight: layout.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import type { LocalFile } from '../../services/device/types';
+import type { LocalPhoto } from '../../types/photo';
+
+/** Holds the `directory` of the open picker, so that photos recovered after a restart go to the form that asked. */
+const OPEN_PICKER_KEY = 'photoPicker.directory';
+
+export type PhotoOrigin = 'camera' | 'gallery';
+
+export interface PhotoPickerOptions {
+  /** Durable directory for the copies. It must be unique to the user and the form. */
+  directory: string;
+  remainingCount: number;
+  onAdd: (photos: LocalPhoto[]) => void;
+}
+
+interface PhotoPickerResult {
+  addPhotos: (origin: PhotoOrigin) => Promise<void>;
+  isAdding: boolean;
+  failure: 'cameraDenied' | 'unreadable' | null;
+}
+
+/** Picks photos and copies them out of the cache directory, which the system may clear at any time. */
+export function usePhotoPicker({ directory, remainingCount, onAdd }: PhotoPickerOptions): PhotoPickerResult {
+  const { photoPicker, files, durableStorage } = useServices();
+  const [isAdding, setIsAdding] = useState(false);
+  const [failure, setFailure] = useState<PhotoPickerResult['failure']>(null);
+
+  async function importPhotos(getPhotos: () => Promise<LocalFile[]>): Promise<void> {
+    setFailure(null);
+    setIsAdding(true);
+    const photos: LocalPhoto[] = [];
+    try {
+      await durableStorage.setItem(OPEN_PICKER_KEY, directory);
+      const pickedFiles = await getPhotos().finally(() => durableStorage.removeItem(OPEN_PICKER_KEY));
+      for (const file of pickedFiles.slice(0, remainingCount)) {
+        photos.push({ fileKey: randomUUID(), localFile: await files.save(file, directory) });
+      }
+    } catch {
+      setFailure('unreadable');
+    }
+    if (photos.length > 0) {
+      onAdd(photos);
+    }
+    setIsAdding(false);
+  }
+
+  async function takePhoto(): Promise<LocalFile[]> {
+    const result = await photoPicker.takePhoto();
+    if (result.status === 'denied') {
+      setFailure('cameraDenied');
+      return [];
+    }
+    return result.photos;
+  }
+
+  const importPendingPhotos = useEffectEvent(() => importPhotos(() => photoPicker.getPendingPhotos()));
+
+  useEffect(() => {
+    void durableStorage.getItem(OPEN_PICKER_KEY).then(async (openDirectory) => {
+      if (openDirectory === directory) {
+        await importPendingPhotos();
+      }
+    });
+  }, [directory, durableStorage]);
+
+  return {
+    addPhotos: (origin) => importPhotos(origin === 'camera' ? takePhoto : () => photoPicker.pickPhotos(remainingCount)),
+    isAdding,
+    failure,
+  };
+}
