@@ -1,11 +1,15 @@
+import { File } from 'expo-file-system';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { PdfViewProps } from '../../src/services/device/types';
 import PdfPages from './PdfPages';
 
 /** A phone's web view cannot read the app's files, so the content is passed to `PdfPages` as text. */
 async function readBase64(uri: string): Promise<string> {
+  if (Platform.OS !== 'web') {
+    return new File(uri).base64();
+  }
   const blob = await (await fetch(uri)).blob();
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
