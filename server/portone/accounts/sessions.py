@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -13,7 +14,6 @@ from portone.core.sql import NOW
 
 SESSION_LIFETIME = timedelta(days=30)
 RENEWAL_INTERVAL = timedelta(days=1)
-TOKEN_ALGORITHM = "HS256"
 
 SELECT_SESSION = (
     select(SessionModel.expires_at, UserModel.id, UserModel.role)
@@ -49,14 +49,19 @@ async def create_session(transaction: Transaction, user_id: UUID) -> UUID:
     return session_id
 
 
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), "HS256")
+
+
 def encode_session_token(session_id: UUID, secret: SecretStr) -> str:
     """Sign a token with no expiry claim: the session row decides, so that it can be renewed and revoked."""
-    return jwt.encode({"sid": str(session_id)}, secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(session_id)}, load_signing_key(secret))
 
 
 def decode_session_token(token: str, secret: SecretStr) -> UUID:
     try:
-        claims = jwt.decode(token, secret.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, load_signing_key(secret), options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
     return UUID(claims["sid"])
