@@ -58,6 +58,7 @@ export function addJobRoutes({ addRoute }: Router, records: MemoryRecords): void
     updateJob(params.id, {
       status: 'cancelled',
       closedAt: getNow(),
+      cancelCause: 'admin',
       cancelReason: body?.reason ?? null,
       allowedActions: [],
     }),

@@ -5,6 +5,7 @@ import type { JobPreview } from '../../hooks/job/useJob';
 import { spacing } from '../../theme';
 import { isUrgentNow } from '../../utils/jobs';
 import { getWorkTypeIcon } from '../../utils/workTypes';
+import { PhotoGrid } from '../file/PhotoGrid';
 import { AppText, Card, IconTile } from '../ui';
 import { UrgencyTag } from './JobTags';
 
@@ -31,6 +32,7 @@ export function DamageCard({ job, prominent = false, children }: DamageCardProps
       <AppText selectable variant={prominent ? 'body' : 'callout'}>
         {job.damageDescription}
       </AppText>
+      <PhotoGrid photos={(job.fileKeys ?? []).map((fileKey) => ({ fileKey }))} />
       {children}
     </Card>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { JobSummary } from '../../types/api';
-import { isUrgentNow } from '../../utils/jobs';
+import { isUrgentNow, needsAnotherSupplier } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
 import { getWorkTypeIcon } from '../../utils/workTypes';
 import { Card, Divider, IconText, ListRow, Tag, TagRow, type IconTextProps } from '../ui';
@@ -21,7 +21,7 @@ export function JobCard({ job, tags, activity, footer }: JobCardProps): ReactEle
     <Card urgent={isUrgentNow(job)} onPress={() => navigation.navigate('JobDetail', { jobId: job.id })} footer={footer}>
       <ListRow
         icon={getWorkTypeIcon(job.workType)}
-        tone={job.closedAt && !footer ? 'neutral' : 'info'}
+        tone={job.closedAt && !needsAnotherSupplier(job) ? 'neutral' : 'info'}
         title={job.building.name}
         subtitle={joinParts(job.workType, job.building.city)}
         chevron

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useBuildingCounts } from '../../hooks/building/useBuildings';
 import { useSupplierCounts } from '../../hooks/supplier/useSuppliers';
-import { AppText, Button, Card, QueryFallback, StepList, type ButtonAction, type Step } from '../ui';
+import { Button, Card, Divider, ListRow, QueryFallback, StepList, type ButtonAction, type Step } from '../ui';
 
 interface SetupStep {
   label: string;
@@ -24,22 +24,20 @@ export function SetupChecklist(): ReactElement {
   const isAwaitingSupplier = supplierCounts.data.active === 0 && supplierCounts.data.invited > 0;
   const jobStep: SetupStep = {
     label: 'Your first job',
-    detail: 'Describe the damage and follow the reply live.',
+    detail: 'Send it and follow the reply live.',
     isDone: false,
     action: { label: 'New job', onPress: () => navigation.navigate('NewJob') },
   };
   const setupSteps: SetupStep[] = [
     {
       label: 'A building',
-      detail: 'It gets a QR code for suppliers to check in with.',
+      detail: 'It gets its own check-in QR code.',
       isDone: buildingCounts.data.total > 0,
       action: { label: 'Add building', onPress: () => navigation.navigate('BuildingForm') },
     },
     {
       label: 'A supplier',
-      detail: isAwaitingSupplier
-        ? 'Invitation sent. You can send jobs once they sign in.'
-        : 'Invite them by the e-mail address they sign in with.',
+      detail: isAwaitingSupplier ? 'Invited. Waiting for them to sign in.' : 'Invite them by e-mail.',
       isDone: supplierCounts.data.active > 0,
       action: {
         label: isAwaitingSupplier ? 'Add another supplier' : 'Add supplier',
@@ -59,9 +57,13 @@ export function SetupChecklist(): ReactElement {
 
   return (
     <Card footer={<Button icon="add" {...currentStep.action} />}>
-      <AppText role="heading" variant="title">
-        Three steps to get started
-      </AppText>
+      <ListRow
+        icon="flag"
+        title="Welcome to Portone"
+        subtitle="Three steps, and you are ready for the next emergency."
+        maxLineCount={0}
+      />
+      <Divider />
       <StepList
         steps={setupSteps.map((step) => ({ label: step.label, detail: step.detail, state: getStepState(step) }))}
       />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { usePendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useNow } from '../../hooks/useNow';
 import type { JobSummary } from '../../types/api';
+import { PendingTag } from '../queue/PendingTag';
 import { getSupplierActivity } from './jobActivity';
 import { JobCard } from './JobCard';
 import { JobStatusTag, UrgencyTag } from './JobTags';
@@ -12,6 +14,7 @@ interface SupplierJobCardProps {
 
 export function SupplierJobCard({ job }: SupplierJobCardProps): ReactElement {
   const now = useNow();
+  const pendingCounts = usePendingCounts(job.id);
   return (
     <JobCard
       job={job}
@@ -19,6 +22,7 @@ export function SupplierJobCard({ job }: SupplierJobCardProps): ReactElement {
         <>
           <UrgencyTag urgency={job.urgency} />
           <JobStatusTag status={job.status} />
+          <PendingTag count={pendingCounts.all} showsCount />
         </>
       }
       activity={getSupplierActivity(job, now)}

@@ -4,6 +4,7 @@ import type { JobPreview } from '../../hooks/job/useJob';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Notice } from '../ui';
+import { OnSiteCard } from '../visit/OnSiteCard';
 import { AddressCard } from './AddressCard';
 import { AdministratorCard } from './AdministratorCard';
 import { ArrivalCard } from './ArrivalCard';
@@ -29,6 +30,7 @@ export function SupplierJobContent({ job }: SupplierJobContentProps): ReactEleme
         </>
       ) : (
         <>
+          {job.onSiteSince !== null && <OnSiteCard since={job.onSiteSince} />}
           {isOnTheWay && <ArrivalCard job={job} />}
           <AddressCard job={job} compact />
           <DamageCard job={job} />

@@ -56,9 +56,6 @@ function getSupplierDetail(job: JobSummary, now: Date): string | undefined {
   if (job.closedAt) {
     return `ended ${formatRelativeTime(job.closedAt, now)}`;
   }
-  if (job.onSiteSince) {
-    return `since ${formatTimestamp(job.onSiteSince, now)}`;
-  }
   return job.status === 'submitted' ? 'awaiting approval' : undefined;
 }
 

@@ -14,7 +14,7 @@ export function describeDuvri(duvri: JobDuvri | null): string {
   if (duvri === null) {
     return 'None on file for this building';
   }
-  return joinParts(duvri.ackAt ? 'Read' : 'Read it before you check in', `version of ${formatDate(duvri.uploadedAt)}`);
+  return joinParts(duvri.ackAt ? 'Read' : 'Not read yet', `version of ${formatDate(duvri.uploadedAt)}`);
 }
 
 export function describeVisits({ visits, onSiteSince }: Job): string {

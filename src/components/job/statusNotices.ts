@@ -31,13 +31,13 @@ function getOfferNotice(job: JobPreview, now: Date): NoticeProps {
   const handover =
     nextSupplier &&
     job.offerExpiresAt &&
-    `Goes to ${getPartyName(nextSupplier)} at ${formatTimestamp(job.offerExpiresAt, now)} without a reply.`;
+    `At ${formatTimestamp(job.offerExpiresAt, now)} the offer passes to ${getPartyName(nextSupplier)}.`;
   if (job.unansweredAt) {
     return {
       tone: 'warning',
       icon: 'alarm',
       title: `No reply for ${formatDuration(getElapsedSeconds(job.createdAt, now))}`,
-      message: handover ?? 'The offer is still open. Call, or offer the job to another supplier.',
+      message: handover ?? 'The offer stays open until you pass it on or cancel the job.',
     };
   }
   const lastEvent = job.seenAt
@@ -47,9 +47,6 @@ function getOfferNotice(job: JobPreview, now: Date): NoticeProps {
 }
 
 function getActiveNotice(job: JobPreview, now: Date): NoticeProps {
-  if (job.onSiteSince) {
-    return { tone: 'success', icon: 'location', title: `On site since ${formatTimestamp(job.onSiteSince, now)}` };
-  }
   if (job.returnComment) {
     return { tone: 'warning', icon: 'arrow-undo', title: 'Statement returned', message: job.returnComment };
   }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, maxFontScale, spacing, tones, type Tone } from '../../theme';
+import { layout, maxFontScale, radius, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,9 +16,10 @@ interface BannerProps {
   onPress?: () => void;
 }
 
-/** A slim full-width strip for a screen's banner slot. */
+/** A slim strip for a screen's banner slot: full width, or inset under a tab's rounded header. */
 export function Banner({ tone, icon, message, detail, onPress }: BannerProps): ReactElement {
-  const style = [styles.banner, { backgroundColor: tones[tone].background }];
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const style = [styles.banner, isInTab && styles.inset, { backgroundColor: tones[tone].background }];
   const textProps = {
     variant: 'secondaryStrong',
     color: tone,
@@ -55,6 +57,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: layout.gutter,
     paddingVertical: spacing.sm,
+  },
+  inset: {
+    marginTop: spacing.sm,
+    marginHorizontal: layout.gutter,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
   },
   message: { flex: 1 },
 });

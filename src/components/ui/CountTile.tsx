@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, maxFontScale, radius, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, three equal tiles would wrap their labels, so each takes the width that it needs. */
+const MIN_WIDTH_FOR_EQUAL_TILES = 390;
 
 interface CountTileProps {
   label: string;
@@ -18,6 +21,7 @@ interface CountTileProps {
 }
 
 export function CountTile({ label, value, icon, tone, onPress, selected = false }: CountTileProps): ReactElement {
+  const tileStyle = [styles.tile, useWindowDimensions().width >= MIN_WIDTH_FOR_EQUAL_TILES && styles.equalWidth];
   const content = (
     <>
       <View style={styles.valueRow}>
@@ -35,12 +39,12 @@ export function CountTile({ label, value, icon, tone, onPress, selected = false 
     <Touchable
       aria-label={value === undefined ? label : `${label}: ${value}`}
       onPress={() => onPress()}
-      style={[styles.tile, selected && { backgroundColor: tones[tone].background, borderColor: colors.accent }]}
+      style={[tileStyle, selected && { backgroundColor: tones[tone].background, borderColor: colors.accent }]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.tile}>
+    <View accessible style={tileStyle}>
       {content}
     </View>
   );
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.card,
   },
+  equalWidth: { flexBasis: 0 },
   valueRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,12 +8,13 @@ import { JobStatusTag } from '../../components/job/JobTags';
 import { BackupSuppliersCard, CurrentOfferCard, EarlierOffers } from '../../components/job/OfferTracking';
 import { getAdminNotice } from '../../components/job/statusNotices';
 import { ActionBar, Button, Card, DetailHeader, IconText, ListRow, Notice, ScrollScreen } from '../../components/ui';
+import { OnSiteCard } from '../../components/visit/OnSiteCard';
 import { useFollowLatestAttempt } from '../../hooks/job/useFollowLatestAttempt';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { formatFullAddress } from '../../utils/address';
+import { formatShortAddress } from '../../utils/address';
 import { formatJobTitle, needsAnotherSupplier } from '../../utils/jobs';
 
 export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps<'JobDetail'>): ReactElement {
@@ -51,7 +52,11 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
       scrollResetKey={`${job.id}:${job.status}`}
     >
       <JobDetailError query={query} />
-      <Notice prominent {...getAdminNotice(job, now, formatters)} />
+      {job.onSiteSince === null ? (
+        <Notice prominent {...getAdminNotice(job, now, formatters)} />
+      ) : (
+        <OnSiteCard since={job.onSiteSince} />
+      )}
       <CurrentOfferCard job={job} />
       <BackupSuppliersCard job={job} />
       <DamageCard job={job}>
@@ -62,7 +67,7 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
         <ListRow
           icon="business"
           title={job.building.name}
-          subtitle={formatFullAddress(job.building)}
+          subtitle={formatShortAddress(job.building)}
           maxLineCount={0}
           chevron
         />

@@ -106,7 +106,7 @@ export function SupplierJobsScreen(): ReactElement {
             <EmptyState
               icon="briefcase"
               title="No jobs yet – administrators will assign them here"
-              message={`Ask them to add you as ${email}.`}
+              message={`They find you by your e-mail address, ${email}`}
             />
           )
         }
