@@ -61,7 +61,10 @@ async def get_statement(context: Context, job_id: UUID) -> Statement:
 
 async def get_statement_defaults(context: Context, job_id: UUID) -> StatementDefaults:
     await get_job_row(context, job_id)
-    source = await find_latest_submission(context, job_id) or await context.fetch_optional(
-        SELECT_LAST_RATE, {"user_id": context.caller.id}
-    )
-    return StatementDefaults.model_validate(source) if source else StatementDefaults()
+    submission = await find_latest_submission(context, job_id)
+    defaults = StatementDefaults.model_validate(submission) if submission else StatementDefaults()
+    # The rate of a submission without hours is a placeholder, which must not price hours that were added since.
+    if submission is None or not submission.labour_hours:
+        last_use = await context.fetch_optional(SELECT_LAST_RATE, {"user_id": context.caller.id})
+        defaults.labour_rate_cents = last_use.labour_rate_cents if last_use else None
+    return defaults

@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from portone.core.schemas import ApiModel
+from portone.jobs.models import JobEventKind
+from portone.jobs.schemas import Job
+from portone.reports.schemas import Report
+from portone.statements.schemas import Statement
+from portone.updates.schemas import Update
+from portone.visits.schemas import Visit
+
+
+class OfferEvent(ApiModel):
+    kind: JobEventKind
+    created_at: datetime
+    supplier_label: str
+    decline_reason: str | None
+    cancel_reason: str | None
+
+
+class AcknowledgedDuvri(ApiModel):
+    file_name: str
+    sha256: str
+    uploaded_at: datetime
+    ack_at: datetime
+
+
+@dataclass(frozen=True)
+class JobReportContent:
+    """Everything that the document shows, already limited to what its reader may see. It must be picklable."""
+
+    job: Job
+    is_admin_copy: bool
+    generated_at: datetime
+    offer_events: list[OfferEvent]
+    acknowledged_duvris: list[AcknowledgedDuvri]
+    visits: list[Visit]
+    updates: list[Update]
+    report: Report
+    statement: Statement | None
+
+
+Thumbnails = dict[UUID, bytes]
