@@ -12,11 +12,6 @@ import_module("portone.api")
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
 with create_engine(build_database_url(database_url, "psycopg"), poolclass=NullPool).connect() as connection:
-    context.configure(
-        connection=connection,
-        target_metadata=Base.metadata,
-        # Celery's PostgreSQL transport creates and owns the kombu_ tables.
-        include_name=lambda name, kind, _: not (kind == "table" and str(name).startswith("kombu_")),
-    )
+    context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
         context.run_migrations()

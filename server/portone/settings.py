@@ -1,8 +1,7 @@
-from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, field_validator
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic import DirectoryPath, EmailStr, Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
@@ -11,7 +10,9 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 class Settings(BaseSettings):
     """Environment variables that the API and the worker read, whichever services they are given."""
 
-    database_url: str
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
     session_secret: SecretStr
     public_url: HttpUrl
     broker_url: str | None = None
@@ -31,7 +32,7 @@ class ProductionSettings(Settings):
     """Adds the variables of the real services."""
 
     google_client_ids: Annotated[list[str], NoDecode] = Field(min_length=1)
-    file_directory: Path
+    file_directory: DirectoryPath
     mail_from: EmailStr
     smtp_host: str = Field(min_length=1)
     smtp_port: int = 587

@@ -1,14 +1,21 @@
 """The Celery worker. Its tasks are idempotent sweeps that take no arguments, so a lost task loses no work."""
 
 import asyncio
+import signal
 import sys
-from collections.abc import Callable, Coroutine
+from collections.abc import Awaitable, Callable
+from threading import Thread
 
-from celery import Celery, signals
-from sqlalchemy import text
+import structlog
+from anyio.from_thread import BlockingPortal, start_blocking_portal
+from celery import Celery
+from celery.beat import Scheduler
+from celery.beat import Service as BeatService
+from celery.worker import WorkController
 
 from portone.accounts.sessions import delete_expired_sessions
-from portone.core.database import build_database_url, create_unpooled_engine
+from portone.core.database import create_pooled_engine
+from portone.core.error_handlers import log_failure
 from portone.core.runtime import Runtime
 from portone.files.tasks import delete_unattached_files
 from portone.jobs.tasks import process_due_offers
@@ -17,10 +24,11 @@ from portone.services import Services
 from portone.settings import Settings
 from portone.visits.tasks import process_long_visits
 
-Sweep = Callable[[Runtime], Coroutine[None, None, None]]
+Sweep = Callable[[Runtime], Awaitable[None]]
 
-THREAD_COUNT = 8
 TASK_EXPIRY_SECONDS = 30
+SWEEP_TIMEOUT_SECONDS = 120
+BROKER_POLLING_INTERVAL_SECONDS = 0.1
 
 
 async def purge_sessions(runtime: Runtime) -> None:
@@ -28,55 +36,76 @@ async def purge_sessions(runtime: Runtime) -> None:
         await delete_expired_sessions(transaction)
 
 
-async def purge_broker_messages(runtime: Runtime) -> None:
-    """Delete delivered Celery messages, which the PostgreSQL transport only marks."""
-    if runtime.settings.broker_url is None:
-        async with runtime.begin_transaction() as transaction:
-            await transaction.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
-
-
 INTERVAL_SECONDS_BY_SWEEP: dict[Sweep, float] = {
-    send_due_pushes: 1,
-    send_due_mail: 2,
-    process_due_offers: 2,
+    send_due_pushes: 0.5,
+    send_due_mail: 1,
+    process_due_offers: 1,
     process_long_visits: 10,
-    purge_broker_messages: 60,
     purge_sessions: 3600,
     delete_unattached_files: 3600,
 }
+# Each sweep occupies at most one thread, which leaves one for the runs that are skipped.
+THREAD_COUNT = len(INTERVAL_SECONDS_BY_SWEEP) + 1
 
 
-def create_worker(settings: Settings, services: Services) -> Celery:
-    runtime = Runtime(settings, services, create_unpooled_engine(settings.database_url))
-    database_url = build_database_url(settings.database_url, "psycopg").render_as_string(hide_password=False)
-    worker = Celery("portone", broker=settings.broker_url or f"sqla+{database_url}")
-    worker.conf.update(task_ignore_result=True, broker_connection_max_retries=None, worker_enable_remote_control=False)
+class SweepRunner:
+    """Skips a run while the previous one is in progress, so that a slow mail server cannot delay the other sweeps."""
+
+    def __init__(self, runtime: Runtime, sweep: Sweep) -> None:
+        self.name = sweep.__name__
+        self._runtime = runtime
+        self._sweep = sweep
+        self._lock = asyncio.Lock()
+
+    async def run_sweep(self) -> None:
+        if self._lock.locked():
+            return
+        with structlog.contextvars.bound_contextvars(sweep=self.name):
+            try:
+                async with self._lock, asyncio.timeout(SWEEP_TIMEOUT_SECONDS):
+                    await self._sweep(self._runtime)
+            except Exception as error:
+                log_failure("sweep_failed", error)
+
+
+def create_celery_app(runtime: Runtime, portal: BlockingPortal) -> Celery:
+    # The pending work is in PostgreSQL, so by default the tasks need no more than a queue inside this process.
+    app = Celery("portone", broker=runtime.settings.broker_url or "memory://")
+    app.conf.update(task_ignore_result=True, broker_connection_max_retries=None, worker_enable_remote_control=False)
+    if runtime.settings.broker_url is None:
+        app.conf.broker_transport_options = {"polling_interval": BROKER_POLLING_INTERVAL_SECONDS}
     for sweep, interval_seconds in INTERVAL_SECONDS_BY_SWEEP.items():
-        schedule_sweep(worker, runtime, sweep, interval_seconds)
-    return worker
+        schedule_sweep(app, portal, SweepRunner(runtime, sweep), interval_seconds)
+    return app
 
 
-def schedule_sweep(worker: Celery, runtime: Runtime, sweep: Sweep, interval_seconds: float) -> None:
-    @worker.task(name=sweep.__name__, shared=False)
+def schedule_sweep(app: Celery, portal: BlockingPortal, runner: SweepRunner, interval_seconds: float) -> None:
+    @app.task(name=runner.name, shared=False)
     def run_sweep() -> None:
-        asyncio.run(sweep(runtime))
+        portal.call(runner.run_sweep)
 
-    worker.add_periodic_task(interval_seconds, run_sweep.s(), name=sweep.__name__, expires=TASK_EXPIRY_SECONDS)
+    app.add_periodic_task(interval_seconds, run_sweep.s(), name=runner.name, expires=TASK_EXPIRY_SECONDS)
 
 
 def run_worker(settings: Settings, services: Services) -> None:
-    """Run the tasks and their scheduler until the process is told to stop."""
-    # A receiver of this signal keeps Celery from replacing the logging configuration.
-    signals.setup_logging.connect(lambda **_: None, weak=False)
-    worker = create_worker(settings, services).Worker(
-        pool="threads",
-        concurrency=THREAD_COUNT,
-        beat=True,
-        scheduler="celery.beat:Scheduler",
-        quiet=True,
-        without_gossip=True,
-        without_mingle=True,
-        without_heartbeat=True,
-    )
-    worker.start()
+    """Run the tasks and their scheduler in this one process. SIGINT and SIGTERM let the running sweeps finish."""
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: sys.exit(0))
+    runtime = Runtime(settings, services, create_pooled_engine(settings))
+    # Pooled connections belong to one event loop, so every task thread runs its sweep on the portal's.
+    with start_blocking_portal() as portal:
+        app = create_celery_app(runtime, portal)
+        app.set_default()
+        worker = WorkController(
+            app=app,
+            pool="threads",
+            concurrency=THREAD_COUNT,
+            without_gossip=True,
+            without_mingle=True,
+            without_heartbeat=True,
+        )
+        # Celery's own `beat` option forks a process, which would outlive a killed worker.
+        Thread(target=BeatService(app, scheduler_cls=Scheduler).start, name="beat", daemon=True).start()
+        worker.start()
+        portal.call(runtime.engine.dispose)
     sys.exit(worker.exitcode)

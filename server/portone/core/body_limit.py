@@ -1,12 +1,11 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
-from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from portone.core.error_handlers import build_error_response
-from portone.core.schemas import ErrorBody
+from portone.core.error_handlers import build_too_large_response
 
 
 @dataclass(frozen=True)
@@ -31,10 +30,12 @@ class BodyLimitMiddleware:
             return
 
         limit = self.limits_by_path.get(scope["path"], JSON_BODY_LIMIT)
-        content_length = Headers(scope=scope).get("content-length")
+        request = Request(scope)
+        content_length = request.headers.get("content-length")
         if content_length is None:
+            request.state.body_limit_message = limit.message
             await RequestBodyLimitMiddleware(self.app, limit.max_bytes)(scope, receive, send)
         elif int(content_length) > limit.max_bytes:
-            await build_error_response(413, ErrorBody(code="too_large", message=limit.message))(scope, receive, send)
+            await build_too_large_response(limit.message)(scope, receive, send)
         else:
             await self.app(scope, receive, send)

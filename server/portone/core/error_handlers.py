@@ -18,10 +18,7 @@ logger = structlog.get_logger()
 # SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
-HTTP_ERRORS = {
-    404: ErrorBody(code="not_found", message="This page is not available."),
-    413: ErrorBody(code="too_large", message="This is too large to send."),
-}
+NOT_FOUND = ErrorBody(code="not_found", message="This page is not available.")
 BAD_REQUEST = ErrorBody(code="bad_request", message="The request could not be read.")
 UNAVAILABLE = ErrorBody(code="unavailable", message="Portone is busy. Try again in a moment.")
 INTERNAL_ERROR = ErrorBody(code="internal_error", message="Something went wrong on our side. Try again.")
@@ -31,6 +28,10 @@ def build_error_response(status_code: int, body: ErrorBody) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), status_code)
 
 
+def build_too_large_response(message: str) -> JSONResponse:
+    return build_error_response(413, ErrorBody(code="too_large", message=message))
+
+
 def is_transient(error: Exception) -> bool:
     """Return whether `error` is an overload or a lost database connection, which a retry can overcome."""
     if isinstance(error, DBAPIError):
@@ -38,19 +39,22 @@ def is_transient(error: Exception) -> bool:
         return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
     if isinstance(error, asyncpg.PostgresError):
         return error.sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
-    return isinstance(error, PoolTimeoutError | OSError | asyncpg.InterfaceError | asyncpg.InternalClientError)
+    if isinstance(error, OSError):
+        # An error that names a file comes from the storage, not from a socket.
+        return error.filename is None
+    return isinstance(error, PoolTimeoutError | asyncpg.InterfaceError | asyncpg.InternalClientError)
+
+
+def log_failure(event: str, error: Exception) -> None:
+    if is_transient(error):
+        logger.warning(event, error_type=type(error).__name__)
+    else:
+        logger.error(event, exc_info=error)
 
 
 def handle_unexpected_error(error: Exception) -> JSONResponse:
-    if is_transient(error):
-        logger.warning("request_unavailable", error_type=type(error).__name__)
-        return build_error_response(503, UNAVAILABLE)
-    if isinstance(error, DBAPIError):
-        # PostgreSQL's message can quote the failing row, so it stays out of the log.
-        logger.error("statement_failed", sqlstate=getattr(error.orig, "sqlstate", None), statement=error.statement)
-    else:
-        logger.error("request_failed", exc_info=error)
-    return build_error_response(500, INTERNAL_ERROR)
+    log_failure("request_failed", error)
+    return build_error_response(503, UNAVAILABLE) if is_transient(error) else build_error_response(500, INTERNAL_ERROR)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -64,7 +68,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(422, build_validation_error_body(error.errors()))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        response = build_error_response(error.status_code, HTTP_ERRORS.get(error.status_code, BAD_REQUEST))
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == 413:
+            return build_too_large_response(request.state.body_limit_message)
+        response = build_error_response(error.status_code, NOT_FOUND if error.status_code == 404 else BAD_REQUEST)
         response.headers.update(error.headers or {})
         return response

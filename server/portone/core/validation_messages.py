@@ -17,18 +17,18 @@ MESSAGE_TEMPLATES = {
     "literal_error": "Choose {expected}.",
     "enum": "Choose {expected}.",
     "value_error": "{error}",
-    "json_invalid": "The request could not be read.",
+    "string_unicode": "This contains a character that cannot be saved.",
 }
 DEFAULT_MESSAGE = "This value is not valid."
 
 
 def build_validation_error_body(errors: Sequence[Mapping[str, Any]]) -> ErrorBody:
     """Build the body for `errors`, whose locations start with their source (body, query or path)."""
-    fields = {".".join(map(str, error["loc"][1:])): format_error(error) for error in errors}
     field_names = [part for part in errors[0]["loc"][1:] if isinstance(part, str)]
-    message = format_error(errors[0])
-    if field_names:
-        message = f"{format_field_label(field_names[-1])}: {message}"
+    if not field_names:
+        return ErrorBody(code="invalid_input", message="The request could not be read.")
+    fields = {".".join(map(str, error["loc"][1:])): format_error(error) for error in errors}
+    message = f"{format_field_label(field_names[-1])}: {format_error(errors[0])}"
     return ErrorBody(code="invalid_input", message=message, fields=fields)
 
 

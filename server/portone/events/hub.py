@@ -18,6 +18,7 @@ class EventHub:
 
     def __init__(self) -> None:
         self._queues_by_recipient: defaultdict[UUID, set[MessageQueue]] = defaultdict(set)
+        self.is_listening = False
 
     @contextmanager
     def subscribe(self, queue: MessageQueue, recipient_id: UUID) -> Iterator[None]:

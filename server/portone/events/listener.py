@@ -2,13 +2,11 @@ import asyncio
 from contextlib import suppress
 
 import asyncpg
-import structlog
 from sqlalchemy import make_url
 
+from portone.core.error_handlers import log_failure
 from portone.events.hub import EventHub
 from portone.events.publisher import CHANNEL
-
-logger = structlog.get_logger()
 
 RECONNECT_DELAY_SECONDS = 0.5
 HEALTH_CHECK_INTERVAL_SECONDS = 15
@@ -21,8 +19,8 @@ async def listen_forever(database_url: str, hub: EventHub) -> None:
     while True:
         try:
             await listen_until_disconnected(dsn, hub)
-        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, asyncpg.InternalClientError) as error:
-            logger.warning("listener_disconnected", error_type=type(error).__name__)
+        except Exception as error:
+            log_failure("listener_failed", error)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
@@ -34,6 +32,7 @@ async def listen_until_disconnected(dsn: str, hub: EventHub) -> None:
         await connection.add_listener(
             CHANNEL, lambda _connection, _pid, _channel, payload: hub.dispatch_envelope(str(payload))
         )
+        hub.is_listening = True
         # Events published while nothing was listening are lost.
         hub.request_refetch()
         while not disconnected.is_set():
@@ -42,4 +41,5 @@ async def listen_until_disconnected(dsn: str, hub: EventHub) -> None:
             with suppress(TimeoutError):
                 await asyncio.wait_for(disconnected.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
     finally:
+        hub.is_listening = False
         connection.terminate()

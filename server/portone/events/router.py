@@ -6,7 +6,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from portone.accounts.sessions import Caller, InvalidSessionError, authenticate_session, decode_session_token
-from portone.core.error_handlers import is_transient
+from portone.core.error_handlers import log_failure
 from portone.core.runtime import Runtime, RuntimeDependency
 from portone.events.hub import READY_MESSAGE, EventHub, MessageQueue
 from portone.events.schemas import AuthenticationMessage, PingEvent
@@ -25,11 +25,12 @@ async def stream_events(runtime: RuntimeDependency, socket: WebSocket) -> None:
     with suppress(WebSocketDisconnect):
         try:
             await serve_socket(runtime, socket)
+        except WebSocketDisconnect:
+            return
         except InvalidSessionError:
             await socket.close(INVALID_SESSION_CLOSE_CODE)
         except Exception as error:
-            if not is_transient(error):
-                raise
+            log_failure("socket_failed", error)
             await socket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
@@ -39,7 +40,9 @@ async def serve_socket(runtime: Runtime, socket: WebSocket) -> None:
     session_id = decode_session_token(await receive_token(socket), runtime.settings.session_secret)
     caller = await authenticate_socket(runtime, session_id)
     with hub.subscribe(queue, caller.id), hub.subscribe(queue, session_id):
-        queue.put_nowait(READY_MESSAGE)
+        # Otherwise the listener sends it once it has connected: no event may be lost after a ready message.
+        if hub.is_listening:
+            queue.put_nowait(READY_MESSAGE)
         tasks = [
             asyncio.create_task(send_messages(runtime, socket, session_id, queue)),
             asyncio.create_task(wait_for_disconnect(socket)),
@@ -49,6 +52,7 @@ async def serve_socket(runtime: Runtime, socket: WebSocket) -> None:
         finally:
             for task in tasks:
                 task.cancel()
+            await asyncio.gather(*tasks, return_exceptions=True)
 
 
 async def receive_token(socket: WebSocket) -> str:
