@@ -8,7 +8,7 @@ import { storeJob } from './jobCache';
 
 export type JobMutation<Input> = UseMutationResult<Job, Error, Input>;
 
-function useJobMutation<Input>(
+export function useJobMutation<Input>(
   jobId: string,
   sendRequest: (input: Input) => Promise<{ data: Job }>,
 ): JobMutation<Input> {

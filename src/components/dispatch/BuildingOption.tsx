@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { BuildingSummary } from '../../types/api';
+import { formatShortAddress } from '../../utils/address';
+import { Icon, SelectableCard } from '../ui';
+
+interface BuildingOptionProps {
+  building: BuildingSummary;
+  selected?: boolean;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function BuildingOption({ building, ...cardProps }: BuildingOptionProps): ReactElement {
+  return (
+    <SelectableCard
+      {...cardProps}
+      title={building.name}
+      subtitle={formatShortAddress(building)}
+      leading={<Icon name="business" size={24} color="primary" />}
+    />
+  );
+}

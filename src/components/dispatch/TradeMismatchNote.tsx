@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import type { RankedSupplier } from '../../types/api';
+import { getPartyName } from '../../utils/jobs';
+import { IconText } from '../ui';
+
+interface TradeMismatchNoteProps {
+  supplier: RankedSupplier;
+  workType: string;
+}
+
+/** Points out that the selected supplier has another trade, which a preselection could hide. */
+export function TradeMismatchNote({ supplier, workType }: TradeMismatchNoteProps): ReactElement | null {
+  return supplier.matchesTrade ? null : (
+    <IconText
+      icon="information-circle"
+      color="warning"
+      text={`${getPartyName(supplier)} is listed for ${supplier.trade}, not ${workType}.`}
+    />
+  );
+}
