@@ -3,10 +3,12 @@ import { createRouter, type Router } from './router';
 import { addAccountRoutes } from './routes/accounts';
 import { addBuildingRoutes } from './routes/buildings';
 import { addJobRoutes } from './routes/jobs';
+import { addSiteRoutes } from './routes/site';
 import { addSupplierRoutes } from './routes/suppliers';
 import { createSocketServer, type SocketServer } from './sockets';
 
 export * from './builders';
+export * from './siteBuilders';
 export { HttpError, NetworkError } from './router';
 
 export interface MemoryServer extends Router, SocketServer {
@@ -21,5 +23,6 @@ export function createMemoryServer(initialRecords: Partial<MemoryRecords> = {}):
   addBuildingRoutes(router, records);
   addSupplierRoutes(router, records);
   addJobRoutes(router, records);
+  addSiteRoutes(router, records);
   return { ...router, ...createSocketServer(), records };
 }

@@ -1,4 +1,14 @@
-import type { AdministratorLink, Building, Job, SupplierLink, User } from '../../src/types/api';
+import type {
+  AdministratorLink,
+  Attendance,
+  Building,
+  DuvriAcknowledgement,
+  DuvriVersion,
+  Job,
+  SupplierLink,
+  User,
+  Visit,
+} from '../../src/types/api';
 import { buildAdmin } from './builders';
 
 /** What the server holds for one user. Tests may read and modify it at any time. */
@@ -9,6 +19,10 @@ export interface MemoryRecords {
   suppliers: SupplierLink[];
   administrators: AdministratorLink[];
   jobs: Job[];
+  visits: Visit[];
+  attendance: Attendance[];
+  duvriVersions: DuvriVersion[];
+  duvriAcknowledgements: DuvriAcknowledgement[];
 }
 
 export function createRecords(overrides: Partial<MemoryRecords>): MemoryRecords {
@@ -19,6 +33,10 @@ export function createRecords(overrides: Partial<MemoryRecords>): MemoryRecords 
     suppliers: [],
     administrators: [],
     jobs: [],
+    visits: [],
+    attendance: [],
+    duvriVersions: [],
+    duvriAcknowledgements: [],
     ...overrides,
   };
 }

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import type { BuildingView } from '../../hooks/building/useBuildings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatLocality } from '../../utils/address';
+import { BuildingDuvriRow } from '../duvri/BuildingDuvriRow';
+import { BuildingQrCodeCard } from '../qrCode/BuildingQrCodeCard';
 import { AppText, Card, Divider, GradientCard, IconText, ListRow } from '../ui';
 
 interface BuildingOverviewProps {
@@ -22,6 +24,10 @@ export function BuildingOverview({ building }: BuildingOverviewProps): ReactElem
           text={building.accessNotes ?? 'No access notes. Add keys, codes or valves for your suppliers.'}
           color={building.accessNotes ? 'default' : 'secondary'}
         />
+      </Card>
+      <BuildingQrCodeCard building={building} />
+      <Card>
+        <BuildingDuvriRow building={building} />
       </Card>
       {building.hasJobs && building.approvedTotalCents !== undefined && (
         <GradientCard>

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { DetailHeader, EmptyState, PagedList, Screen } from '../../components/ui';
+import { JobVisitTotals } from '../../components/visit/JobVisitTotals';
+import { OnSiteCard } from '../../components/visit/OnSiteCard';
+import { VisitCard } from '../../components/visit/VisitCard';
+import { useJobPreview } from '../../hooks/job/useJob';
+import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { useJobVisits } from '../../hooks/visit/useVisits';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { formatJobTitle } from '../../utils/jobs';
+import { joinParts } from '../../utils/text';
+
+export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'JobVisits'>): ReactElement {
+  const { jobId } = route.params;
+  const isSupplier = useCurrentUser().role === 'supplier';
+  const { query: jobQuery, job } = useJobPreview(jobId);
+  const { query, items } = useJobVisits(jobId);
+
+  const summary = job && items.length > 0 && (
+    <>
+      {job.onSiteSince !== null && <OnSiteCard since={job.onSiteSince} />}
+      {job.visits && <JobVisitTotals totals={job.visits} hasOpenVisit={job.onSiteSince !== null} />}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<DetailHeader title="Visits" subtitle={job && joinParts(formatJobTitle(job), job.building.name)} />}
+    >
+      <PagedList
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
+        items={items}
+        getKey={(visit) => visit.id}
+        renderItem={(visit) => <VisitCard visit={visit} />}
+        header={summary}
+        empty={
+          <EmptyState
+            icon="time"
+            title="No visits recorded"
+            message={`A visit starts when ${isSupplier ? 'you scan' : 'the supplier scans'} the QR code above the building’s nameplate.`}
+            action={
+              job?.allowedActions.includes('scan')
+                ? {
+                    label: 'Open the scanner',
+                    icon: 'qr-code',
+                    onPress: () => navigation.navigate('Scanner', { jobId }),
+                  }
+                : undefined
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
