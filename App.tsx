@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from './src/context/AppProviders';
 import { RecoveryBoundary } from './src/navigation/RecoveryBoundary';
@@ -11,14 +11,17 @@ void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   services: Services;
+  /** Overlays that the entry point's services need, rendered inside the app's providers. */
+  children?: ReactNode;
 }
 
-export function App({ services }: AppProps): ReactElement {
+export function App({ services, children }: AppProps): ReactElement {
   return (
     <AppProviders services={services}>
       <RecoveryBoundary>
         <RootNavigator />
       </RecoveryBoundary>
+      {children}
     </AppProviders>
   );
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { App } from '../../App';
@@ -25,15 +26,18 @@ interface RenderOptions extends Partial<TestEnvironment> {
 }
 
 /** Unmounts the app and discards its in-memory session, as when its process ends. */
-export function stopApp(): void {
-  cleanup();
+export async function stopApp(): Promise<void> {
+  await cleanupAsync();
   useSessionStore.setState(useSessionStore.getInitialState());
   setPendingJobId(null);
 }
 
+// TanStack Query notifies its observers from a timer, outside any `act` of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
 afterEach(async () => {
   const session = getSession();
-  stopApp();
+  await stopApp();
   await session?.readCache.erase();
 });
 

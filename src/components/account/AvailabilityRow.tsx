@@ -1,4 +1,4 @@
-import { addDays, addHours, nextMonday, setHours, startOfDay } from 'date-fns';
+import { addDays, addHours, setHours, startOfDay } from 'date-fns';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -30,7 +30,7 @@ export function AvailabilityRow(): ReactElement {
   const presets = [
     { title: 'For 4 hours', icon: 'time', until: addHours(now, 4) },
     { title: 'Until tomorrow morning', icon: 'sunny', until: tomorrow },
-    { title: 'Until Monday', icon: 'today', until: getWorkdayStart(nextMonday(now)) },
+    { title: 'For a week', icon: 'airplane', until: getWorkdayStart(addDays(now, 7)) },
   ] as const;
 
   function saveUnavailableUntil(until: Date | null): void {

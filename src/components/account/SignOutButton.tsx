@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { usePendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useSignOut } from '../../hooks/session/useSignOut';
-import { Button, ConfirmSheet } from '../ui';
+import { formatCount } from '../../utils/text';
+import { Button, ConfirmSheet, Notice } from '../ui';
 
 export function SignOutButton(): ReactElement {
   const signOut = useSignOut();
+  const unsentCount = usePendingCounts().all.totalCount;
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
 
   return (
@@ -20,7 +23,16 @@ export function SignOutButton(): ReactElement {
         onClose={() => setStep('idle')}
         onConfirm={() => setStep('confirmed')}
         onHidden={step === 'confirmed' ? signOut : undefined}
-      />
+      >
+        {unsentCount > 0 && (
+          <Notice
+            tone="warning"
+            icon="cloud-upload"
+            title={`${formatCount(unsentCount, 'item has', 'items have')} not been sent`}
+            message="Unsent work stays on this phone. The administrator won’t get it until you sign in here again."
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -20,7 +20,7 @@ export function BuildingFields(): ReactElement {
       <FormTextField
         name="name"
         label="Name"
-        placeholder="Condominio Aurora"
+        placeholder="e.g. Condominio Aurora"
         {...PROPER_NAME_PROPS}
         onSubmitEditing={() => streetField.current?.focus()}
       />
@@ -28,7 +28,7 @@ export function BuildingFields(): ReactElement {
         ref={streetField}
         name="street"
         label="Street and number"
-        placeholder="Via Solferino 18"
+        placeholder="e.g. Via Solferino 18"
         {...PROPER_NAME_PROPS}
         onSubmitEditing={() => cityField.current?.focus()}
       />
@@ -36,7 +36,7 @@ export function BuildingFields(): ReactElement {
         ref={cityField}
         name="city"
         label="City"
-        placeholder="Milano"
+        placeholder="e.g. Milano"
         {...PROPER_NAME_PROPS}
         onSubmitEditing={() => postcodeField.current?.focus()}
       />
@@ -45,7 +45,7 @@ export function BuildingFields(): ReactElement {
           ref={postcodeField}
           name="postcode"
           label="Postcode"
-          placeholder="20121"
+          placeholder="e.g. 20121"
           inputMode="numeric"
           style={styles.rowField}
           {...NEXT_KEY_PROPS}
@@ -55,7 +55,7 @@ export function BuildingFields(): ReactElement {
           ref={provinceField}
           name="province"
           label="Province"
-          placeholder="MI"
+          placeholder="e.g. MI"
           autoCapitalize="characters"
           autoCorrect={false}
           style={styles.rowField}

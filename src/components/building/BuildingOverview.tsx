@@ -17,7 +17,9 @@ export function BuildingOverview({ building }: BuildingOverviewProps): ReactElem
   return (
     <>
       <Card>
-        <ListRow icon="location" title={building.street} subtitle={formatLocality(building)} maxLineCount={0} />
+        <ListRow icon="business" title={building.name} subtitle={building.street} maxLineCount={0}>
+          <AppText variant="secondary">{formatLocality(building)}</AppText>
+        </ListRow>
         <Divider />
         <IconText
           icon="key"

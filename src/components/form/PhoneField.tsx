@@ -14,7 +14,7 @@ export function PhoneField({ hint, isOwnNumber = false }: PhoneFieldProps): Reac
     <FormTextField
       name="phone"
       label="Phone (optional)"
-      placeholder="+39 333 123 4567"
+      placeholder="e.g. +39 333 123 4567"
       hint={hint}
       inputMode="tel"
       autoComplete={isOwnNumber ? 'tel' : 'off'}

@@ -53,7 +53,7 @@ export function WorkTypeField({ name, label, wrap }: WorkTypeFieldProps): ReactE
         <FormTextField
           name={name}
           label={`Other ${label.toLowerCase()}`}
-          placeholder="Pest control"
+          placeholder="e.g. Pest control"
           autoFocus={hasChosenOther}
           onFocus={() => setHasChosenOther(true)}
         />

@@ -20,14 +20,15 @@ export function SupplierOverview({ link }: SupplierOverviewProps): ReactElement 
     <Card>
       <ListRow
         leading={<Avatar name={name} tone={isInvited ? 'neutral' : 'info'} />}
-        title={link.displayName ?? 'Has not joined yet'}
-        subtitle={`${isInvited ? 'Invited' : 'Added'} on ${formatDate(link.createdAt)}`}
+        title={name}
+        subtitle={link.displayName ?? `Invited on ${formatDate(link.createdAt)}`}
+        maxLineCount={0}
         trailing={<CallButton party={{ displayName: name, company: null, phone: link.contactPhone }} />}
       />
       <SupplierLinkTags link={link} />
       <Divider />
       <View style={styles.contacts}>
-        <IconText icon="mail" text={link.email} />
+        {!isInvited && <IconText icon="mail" text={link.email} />}
         <IconText icon="call" text={link.contactPhone ?? 'No phone number yet'} />
       </View>
     </Card>

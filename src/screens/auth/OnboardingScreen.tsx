@@ -32,7 +32,7 @@ export function OnboardingScreen(): ReactElement {
             How will you use Portone?
           </AppText>
           <AppText variant="callout" color="secondary">
-            An account has one role, which can’t be changed later.
+            You can’t change this later.
           </AppText>
         </View>
         <RoleField />

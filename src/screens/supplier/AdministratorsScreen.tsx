@@ -1,12 +1,22 @@
 import { useState, type ReactElement } from 'react';
 
 import { RemovalSheet } from '../../components/form/RemovalSheet';
-import { Avatar, Card, DetailHeader, EmptyState, IconButton, ListRow, PagedList, Screen } from '../../components/ui';
+import {
+  Avatar,
+  Card,
+  DetailHeader,
+  Divider,
+  EmptyState,
+  IconButton,
+  IconText,
+  ListRow,
+  PagedList,
+  Screen,
+} from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useAdministratorList, useRemoveAdministrator } from '../../hooks/account/useAdministrators';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import type { AdministratorLink } from '../../types/api';
-import { joinParts } from '../../utils/text';
 
 function getAdministratorName({ company, displayName }: AdministratorLink): string {
   return company ?? displayName;
@@ -33,7 +43,7 @@ export function AdministratorsScreen(): ReactElement {
         <ListRow
           leading={<Avatar name={name} tone="active" />}
           title={name}
-          subtitle={joinParts(link.company && link.displayName, link.email)}
+          subtitle={link.company && link.displayName}
           trailing={
             <IconButton
               icon="trash-outline"
@@ -43,6 +53,8 @@ export function AdministratorsScreen(): ReactElement {
             />
           }
         />
+        <Divider />
+        <IconText icon="mail" text={link.email} />
       </Card>
     );
   }

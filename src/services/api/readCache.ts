@@ -23,9 +23,12 @@ function isSearchFilter(keySegment: unknown): boolean {
   return typeof keySegment === 'object' && keySegment !== null && 'search' in keySegment && Boolean(keySegment.search);
 }
 
-/** Unlike the library's default, this keeps the data of a query whose latest refetch failed. */
+/**
+ * Skips searches and queries with `meta: { isPersisted: false }`.
+ * Unlike the library's default, it keeps the data of a query whose latest refetch failed.
+ */
 function shouldPersistQuery(query: Query): boolean {
-  return query.state.data !== undefined && !query.queryKey.some(isSearchFilter);
+  return query.state.data !== undefined && query.meta?.isPersisted !== false && !query.queryKey.some(isSearchFilter);
 }
 
 /** Serializes the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
