@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 
+import { OfflineSupport } from '../components/queue/OfflineSupport';
 import { IncomingBanner } from '../components/shell/IncomingBanner';
 import { OfflineBanner } from '../components/shell/OfflineBanner';
 import { ScreenBannerContext } from '../components/ui';
@@ -52,6 +53,7 @@ export function RoleNavigator({ role }: RoleNavigatorProps): ReactElement {
         ))}
       </Stack.Navigator>
       <IncomingBanner />
+      {role === 'supplier' && <OfflineSupport />}
     </ScreenBannerContext>
   );
 }

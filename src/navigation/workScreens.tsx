@@ -1,3 +1,20 @@
-import type { FeatureScreens } from './stack';
+import { UpdatesScreen } from '../screens/shared/UpdatesScreen';
+import { WorkReportScreen } from '../screens/shared/WorkReportScreen';
+import { ReportLineFormScreen } from '../screens/supplier/ReportLineFormScreen';
+import { UpdateComposerScreen } from '../screens/supplier/UpdateComposerScreen';
+import { Stack, type FeatureScreens } from './stack';
 
-export const workScreens: FeatureScreens = {};
+export const workScreens: FeatureScreens = {
+  shared: (
+    <>
+      <Stack.Screen name="Updates" component={UpdatesScreen} />
+      <Stack.Screen name="WorkReport" component={WorkReportScreen} />
+    </>
+  ),
+  supplier: (
+    <>
+      <Stack.Screen name="UpdateComposer" component={UpdateComposerScreen} />
+      <Stack.Screen name="ReportLineForm" component={ReportLineFormScreen} />
+    </>
+  ),
+};

@@ -6,7 +6,8 @@ export interface QueuedAttachment {
   fileKey: string;
   kind: 'photo' | 'document';
   file: StoredFile;
-  sizeBytes: number;
+  /** Recorded for documents, whose row shows it. */
+  sizeBytes?: number;
   uploadState: 'pending' | 'uploaded' | 'failed';
 }
 
