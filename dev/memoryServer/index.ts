@@ -5,10 +5,12 @@ import { addBuildingRoutes } from './routes/buildings';
 import { addJobRoutes } from './routes/jobs';
 import { addSiteRoutes } from './routes/site';
 import { addSupplierRoutes } from './routes/suppliers';
+import { addWorkRoutes } from './routes/work';
 import { createSocketServer, type SocketServer } from './sockets';
 
 export * from './builders';
 export * from './siteBuilders';
+export * from './workBuilders';
 export { HttpError, NetworkError } from './router';
 
 export interface MemoryServer extends Router, SocketServer {
@@ -24,5 +26,6 @@ export function createMemoryServer(initialRecords: Partial<MemoryRecords> = {}):
   addSupplierRoutes(router, records);
   addJobRoutes(router, records);
   addSiteRoutes(router, records);
+  addWorkRoutes(router, records);
   return { ...router, ...createSocketServer(), records };
 }

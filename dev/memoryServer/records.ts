@@ -5,7 +5,10 @@ import type {
   DuvriAcknowledgement,
   DuvriVersion,
   Job,
+  MaterialSuggestion,
+  ReportLine,
   SupplierLink,
+  Update,
   User,
   Visit,
 } from '../../src/types/api';
@@ -19,6 +22,10 @@ export interface MemoryRecords {
   suppliers: SupplierLink[];
   administrators: AdministratorLink[];
   jobs: Job[];
+  updates: Update[];
+  reportLines: ReportLine[];
+  reportRevision: number;
+  materialSuggestions: MaterialSuggestion[];
   visits: Visit[];
   attendance: Attendance[];
   duvriVersions: DuvriVersion[];
@@ -33,6 +40,10 @@ export function createRecords(overrides: Partial<MemoryRecords>): MemoryRecords 
     suppliers: [],
     administrators: [],
     jobs: [],
+    updates: [],
+    reportLines: [],
+    reportRevision: 0,
+    materialSuggestions: [],
     visits: [],
     attendance: [],
     duvriVersions: [],
