@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { layout, spacing } from '../../theme';
+import type { ReportLine } from '../../types/api';
+import { BottomSheet, Button, KeyValueRow } from '../ui';
+
+const PREVIEW_LINE_COUNT = 6;
+
+interface MaterialRowProps {
+  line: ReportLine;
+}
+
+function MaterialRow({ line }: MaterialRowProps): ReactElement {
+  const { formatMoney, formatNumber } = useFormatters();
+  return (
+    <KeyValueRow
+      label={line.description ?? ''}
+      detail={`${formatNumber(line.quantity ?? 0)} ${line.unit} × ${formatMoney(line.unitPriceCents ?? 0)}`}
+      value={formatMoney(line.totalCents ?? 0)}
+    />
+  );
+}
+
+interface MaterialRowsProps {
+  lines: ReportLine[];
+  materialsCents: number;
+}
+
+/** Shows the first few `lines`, which keeps the total within reach. The whole list is virtualised, in a sheet. */
+export function MaterialRows({ lines, materialsCents }: MaterialRowsProps): ReactElement {
+  const { formatMoney } = useFormatters();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const subtotal = <KeyValueRow label="Materials total" value={formatMoney(materialsCents)} />;
+  return (
+    <>
+      {lines.slice(0, PREVIEW_LINE_COUNT).map((line) => (
+        <MaterialRow key={line.id} line={line} />
+      ))}
+      {lines.length > PREVIEW_LINE_COUNT && (
+        <Button
+          label={`Show all ${lines.length} materials`}
+          variant="outline"
+          size="small"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      {lines.length > 1 && subtotal}
+      <BottomSheet
+        visible={isSheetVisible}
+        title="Materials"
+        scrollable={false}
+        footer={subtotal}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <FlatList
+          tabIndex={0}
+          data={lines}
+          renderItem={({ item }) => <MaterialRow line={item} />}
+          contentContainerStyle={styles.list}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Job, ReportTotals } from '../../types/api';
+import { formatDuration } from '../../utils/dates';
+import { AppText, Card, Divider, KeyValueRow, SectionHeader } from '../ui';
+
+interface ReportTotalsCardProps {
+  job: Job;
+  totals: ReportTotals;
+}
+
+/** The part of the statement that comes from the work report. */
+export function ReportTotalsCard({ job, totals }: ReportTotalsCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatHours, formatMoney } = useFormatters();
+  const scannedSeconds = job.visits.totalSeconds;
+  return (
+    <Card>
+      <SectionHeader
+        title="From the work report"
+        action={{ label: 'Edit', onPress: () => navigation.navigate('WorkReport', { jobId: job.id }) }}
+      />
+      <KeyValueRow
+        label="Labour"
+        detail={scannedSeconds > 0 ? `${formatDuration(scannedSeconds)} scanned on site` : 'No time scanned on site'}
+        value={formatHours(totals.labourHours)}
+      />
+      <Divider />
+      <KeyValueRow label="Materials" value={formatMoney(totals.materialsCents)} />
+      {totals.lineCount === 0 && (
+        <AppText variant="secondary">
+          The report is empty. Add hours and materials there, or charge a fixed price as an extra line.
+        </AppText>
+      )}
+    </Card>
+  );
+}
