@@ -103,18 +103,20 @@ async def list_acknowledgements(context: Context, building_id: UUID, page: PageR
 
 async def acknowledge_version(context: Context, job_id: UUID, version_id: UUID) -> DuvriAcknowledgement:
     job = await lock_job(context, job_id)
+    is_replay = await has_acknowledged(context, job_id, version_id)
+    if not is_replay:
+        check_transition(job, JobAction.ACKNOWLEDGE_DUVRI)
     current_version = await get_current_version(context, job.building_id)
     if current_version is None or current_version.id != version_id:
         raise ConflictError("stale_duvri", "The DUVRI has been replaced. Read the new version.")
-    parameters = {"job_id": job_id, "version_id": version_id}
-    if not await has_acknowledged(context, job_id, version_id):
-        check_transition(job, JobAction.ACKNOWLEDGE_DUVRI)
+    if not is_replay:
         await context.execute(
             insert(DuvriAcknowledgementModel).values(
                 id=uuid4(), job_id=job_id, duvri_version_id=version_id, supplier_id=job.supplier_id, ack_at=context.now
             )
         )
         await record_job_event(context, job, JobEventKind.DUVRI_ACKNOWLEDGED)
+    parameters = {"job_id": job_id, "version_id": version_id}
     return DuvriAcknowledgement.model_validate(await context.fetch_one(SELECT_JOB_ACKNOWLEDGEMENT, parameters))
 
 

@@ -25,7 +25,7 @@ def build_attendance_csv(attendance: Attendance, time_zone: ZoneInfo) -> bytes:
                 format_date_time(visit.check_in_at, time_zone),
                 format_date_time(visit.check_out_at, time_zone),
                 format_hours(visit.duration_seconds),
-                get_note(visit),
+                format_note(visit),
             )
         )
     return output.getvalue().encode("utf-8-sig")
@@ -45,9 +45,11 @@ def format_hours(seconds: int | None) -> str:
     return str((Decimal(seconds) / 3600).quantize(Decimal("0.01"), ROUND_HALF_UP)).replace(".", ",")
 
 
-def get_note(visit: Visit) -> str:
-    if visit.check_out_at is None:
-        return "On site"
-    if visit.auto_closed:
-        return "Auto-closed"
-    return "Job cancelled" if visit.closed_by_cancellation else ""
+def format_note(visit: Visit) -> str:
+    flags = {
+        "On site": visit.check_out_at is None,
+        "Auto-closed": visit.auto_closed,
+        "Job cancelled": visit.closed_by_cancellation,
+        "No DUVRI on file": not visit.duvri_on_file,
+    }
+    return ", ".join(label for label, is_set in flags.items() if is_set)
