@@ -70,7 +70,7 @@ class SweepRunner:
 
 def create_celery_app(runtime: Runtime, portal: BlockingPortal) -> Celery:
     # The pending work is in PostgreSQL, so by default the tasks need no more than a queue inside this process.
-    app = Celery("portone", broker=runtime.settings.broker_url or "memory://")
+    app = Celery("portone", broker=runtime.settings.broker_url or "memory://localhost")
     app.conf.update(task_ignore_result=True, broker_connection_max_retries=None, worker_enable_remote_control=False)
     if runtime.settings.broker_url is None:
         app.conf.broker_transport_options = {"polling_interval": BROKER_POLLING_INTERVAL_SECONDS}

@@ -25,7 +25,12 @@ async def listen_forever(database_url: str, hub: EventHub) -> None:
 
 
 async def listen_until_disconnected(dsn: str, hub: EventHub) -> None:
-    connection = await asyncpg.connect(dsn, timeout=TIMEOUT_SECONDS, command_timeout=TIMEOUT_SECONDS)
+    connection = await asyncpg.connect(
+        dsn,
+        timeout=TIMEOUT_SECONDS,
+        command_timeout=TIMEOUT_SECONDS,
+        server_settings={"application_name": "portone-listener"},
+    )
     disconnected = asyncio.Event()
     connection.add_termination_listener(lambda _: disconnected.set())
     try:
