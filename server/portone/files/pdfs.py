@@ -1,4 +1,5 @@
 import os
+import re
 from threading import Lock
 from typing import BinaryIO
 
@@ -9,6 +10,7 @@ from portone.core.errors import InvalidInputError
 
 HEADER_SEARCH_BYTES = 1024
 TRAILER_SEARCH_BYTES = 4096
+OBJECT_START = re.compile(rb"\d \d+ obj")
 DAMAGED_MESSAGE = "This PDF is incomplete or damaged. Save or download it again."
 
 # PDFium is not thread-safe.
@@ -22,7 +24,9 @@ def check_pdf(content: BinaryIO) -> None:
 
     # PDFium repairs some truncated files silently, so the end marker is checked first.
     content.seek(max(0, content.seek(0, os.SEEK_END) - TRAILER_SEARCH_BYTES))
-    if b"%%EOF" not in content.read():
+    _, end_marker, remainder = content.read().rpartition(b"%%EOF")
+    # An object after the last marker belongs to an appended revision that was cut short.
+    if not end_marker or OBJECT_START.search(remainder):
         raise InvalidInputError("damaged_file", DAMAGED_MESSAGE, field="file")
 
     try:

@@ -72,7 +72,7 @@ async def store_upload(runtime: Runtime, caller: Caller, form: UploadForm) -> At
         stored = await transaction.fetch_one(
             select(FileModel, FileModel.key.label("file_key")).where(FileModel.key == form.id)
         )
-    if (stored.owner_id, stored.sha256) != (caller.id, file.sha256):
+    if (stored.owner_id, stored.kind, stored.sha256) != (caller.id, form.kind, file.sha256):
         raise ConflictError("id_taken", "This file could not be saved. Add it again.", field="id")
     return Attachment.model_validate(stored)
 
@@ -108,7 +108,9 @@ def get_file_name(form: UploadForm) -> str:
     # React Native percent-encodes the name of a file part.
     name = unquote(form.file.filename or "")
     printable_name = "".join(character for character in name if character.isprintable()).strip()
-    return printable_name[:MAX_NAME_LENGTH] or KIND_LABELS[form.kind]
+    extension = printable_name[-4:] if printable_name.lower().endswith((".pdf", ".jpg")) else ""
+    stem = printable_name.removesuffix(extension)[: MAX_NAME_LENGTH - len(extension)]
+    return stem + extension or KIND_LABELS[form.kind]
 
 
 async def check_daily_volume(transaction: Transaction, owner_id: UUID) -> None:
