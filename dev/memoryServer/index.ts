@@ -2,6 +2,7 @@ import { createRecords, type MemoryRecords } from './records';
 import { createRouter, type Router } from './router';
 import { addAccountRoutes } from './routes/accounts';
 import { addBuildingRoutes } from './routes/buildings';
+import { addDispatchRoutes } from './routes/dispatch';
 import { addJobRoutes } from './routes/jobs';
 import { addSiteRoutes } from './routes/site';
 import { addSupplierRoutes } from './routes/suppliers';
@@ -25,6 +26,7 @@ export function createMemoryServer(initialRecords: Partial<MemoryRecords> = {}):
   addBuildingRoutes(router, records);
   addSupplierRoutes(router, records);
   addJobRoutes(router, records);
+  addDispatchRoutes(router, records);
   addSiteRoutes(router, records);
   addWorkRoutes(router, records);
   return { ...router, ...createSocketServer(), records };
