@@ -173,7 +173,7 @@ def upgrade() -> None:
         sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("return_comment", sa.Text(), nullable=True),
         sa.Column("report_revision", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("fallback_supplier_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("fallback_supplier_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.Column("offer_timeout_minutes", sa.Integer(), nullable=True),
         sa.Column("offer_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
@@ -198,6 +198,15 @@ def upgrade() -> None:
             sa.Text(),
             sa.Computed(
                 "fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(admin_company, '') || ' ' || coalesce(damage_description, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_prefixes",
+            postgresql.ARRAY(sa.Text()),
+            sa.Computed(
+                "extract_word_prefixes(fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(admin_company, '') || ' ' || coalesce(damage_description, '')))",
                 persisted=True,
             ),
             nullable=False,
@@ -230,7 +239,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_jobs_open_by_supplier",
         "jobs",
-        ["supplier_id", "created_at", "id"],
+        ["supplier_id", "admin_id"],
         unique=False,
         postgresql_where=sa.text("status IN ('offered', 'active', 'submitted')"),
     )
@@ -240,6 +249,14 @@ def upgrade() -> None:
         ["reminder_due_at"],
         unique=False,
         postgresql_where=sa.text("status = 'offered'"),
+    )
+    op.create_index(
+        "ix_jobs_search",
+        "jobs",
+        ["admin_id", "supplier_id", "search_prefixes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("ix_jobs_supplier_id_admin_id_created_at_id"),
@@ -293,7 +310,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_events_job_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job_events")),
     )
-    op.create_index(op.f("ix_job_events_job_id"), "job_events", ["job_id"], unique=False)
+    op.create_index(op.f("ix_job_events_job_id_id"), "job_events", ["job_id", "id"], unique=False)
     op.create_table(
         "report_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -448,7 +465,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_report_lines_job_id"), table_name="report_lines")
     op.drop_table("report_lines")
-    op.drop_index(op.f("ix_job_events_job_id"), table_name="job_events")
+    op.drop_index(op.f("ix_job_events_job_id_id"), table_name="job_events")
     op.drop_table("job_events")
     op.drop_index(op.f("ix_duvri_acknowledgements_duvri_version_id"), table_name="duvri_acknowledgements")
     op.drop_table("duvri_acknowledgements")
@@ -464,6 +481,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_jobs_supplier_id_created_at_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_supplier_id_admin_id_created_at_id"), table_name="jobs")
+    op.drop_index(
+        "ix_jobs_search", table_name="jobs", postgresql_using="gin", postgresql_with={"gin_pending_list_limit": 256}
+    )
     op.drop_index(op.f("ix_jobs_reminder_due_at"), table_name="jobs", postgresql_where=sa.text("status = 'offered'"))
     op.drop_index(
         "ix_jobs_open_by_supplier",

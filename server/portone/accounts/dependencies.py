@@ -25,7 +25,7 @@ class ContextProvider:
         if credentials is None:
             raise InvalidSessionError
         session_id = decode_session_token(credentials.credentials, runtime.settings.session_secret)
-        async with runtime.begin_transaction() as transaction:
+        async with runtime.begin_read() if request.method == "GET" else runtime.begin_transaction() as transaction:
             caller = await authenticate_session(transaction, session_id)
             if caller.role not in self._roles:
                 raise ForbiddenError("wrong_role", "Your account cannot do this.")

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -59,7 +59,9 @@ def encode_session_token(session_id: UUID, secret: SecretStr) -> str:
     return jwt.encode({"sid": str(session_id)}, load_signing_key(secret))
 
 
+@lru_cache(maxsize=10_000)
 def decode_session_token(token: str, secret: SecretStr) -> UUID:
+    """Return the session ID. Only the signature check is cached; every request still reads its session row."""
     try:
         claims = jwt.decode(token, load_signing_key(secret), options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:

@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portone.core.models import Base
-from portone.core.search import build_folded_column
+from portone.core.search import build_folded_sql
 
 
 class BuildingModel(Base):
@@ -24,4 +24,6 @@ class BuildingModel(Base):
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
     # Starts with the name, so it is also the alphabetical sort key.
-    search_text: Mapped[str] = mapped_column(build_folded_column("name", "street", "city", "postcode", "province"))
+    search_text: Mapped[str] = mapped_column(
+        Computed(build_folded_sql("name", "street", "city", "postcode", "province"), persisted=True)
+    )

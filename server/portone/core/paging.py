@@ -8,9 +8,10 @@ from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from pydantic import StringConstraints, TypeAdapter
+from pydantic import StringConstraints, TypeAdapter, with_config
 from sqlalchemy import BindParameter, ColumnElement, Integer, Select, Uuid, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
+from typing_extensions import TypedDict
 
 from portone.core.database import Parameters, Record, Transaction
 from portone.core.errors import InvalidInputError
@@ -29,7 +30,8 @@ TEXT_CURSOR: TypeAdapter[tuple[Any, UUID]] = TypeAdapter(
 END_OF_TIME = datetime(9000, 1, 1, tzinfo=UTC)
 
 
-class Page(ApiModel, Generic[ItemT]):
+@with_config(ApiModel.model_config)
+class Page(TypedDict, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
 

@@ -6,7 +6,7 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncEngine
 from starlette.requests import HTTPConnection
 
-from portone.core.database import Transaction, begin_transaction
+from portone.core.database import Transaction, begin_read, begin_transaction
 from portone.services import Services
 from portone.settings import Settings
 
@@ -21,6 +21,9 @@ class Runtime:
 
     def begin_transaction(self) -> AbstractAsyncContextManager[Transaction]:
         return begin_transaction(self.engine, self.services.clock)
+
+    def begin_read(self) -> AbstractAsyncContextManager[Transaction]:
+        return begin_read(self.engine, self.services.clock)
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:

@@ -4,25 +4,31 @@ import re
 from typing import Annotated
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Computed, SQLColumnExpression, Text, bindparam, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select
 
 MAX_WORD_COUNT = 8
 
 SearchQuery = Annotated[str, Query(max_length=120, pattern=r"^[^\x00]*$")]
 
 
-def build_folded_column(*column_expressions: str) -> Computed:
-    """Build a generated column that holds the folded concatenation of `column_expressions`."""
+def build_folded_sql(*column_expressions: str) -> str:
+    """Build the SQL of a generated column that holds the folded concatenation of `column_expressions`."""
     concatenation = " || ' ' || ".join(f"coalesce({expression}, '')" for expression in column_expressions)
-    return Computed(f"fold_text({concatenation})", persisted=True)
+    return f"fold_text({concatenation})"
 
 
 def build_search_parameters(search: str) -> dict[str, str]:
-    """Build one LIKE pattern per word of `search`. Punctuation separates words, so it cannot act as a wildcard."""
+    """Build one parameter per word of `search`. Punctuation separates words."""
     words = re.findall(r"(?:[^\W_]|[\u0300-\u036f])+", search)[:MAX_WORD_COUNT]
-    return {f"word_{index}": f"%{word}%" for index, word in enumerate(words)}
+    return {f"word_{index}": word for index, word in enumerate(words)}
+
+
+def build_folded_words(word_count: int) -> list[ColumnElement[str]]:
+    """Build the expressions that take the result of `build_search_parameters`."""
+    return [func.fold_text(bindparam(f"word_{index}", type_=Text)) for index in range(word_count)]
 
 
 def build_search_conditions(column: SQLColumnExpression[str], word_count: int) -> list[ColumnElement[bool]]:
-    """Build the conditions that take the result of `build_search_parameters`: `column` contains every word."""
-    return [column.like(func.fold_text(bindparam(f"word_{index}", type_=Text))) for index in range(word_count)]
+    """Build the conditions under which the folded `column` contains every word."""
+    # The subquery folds a word once instead of once per row.
+    return [func.strpos(column, select(word).scalar_subquery()) != 0 for word in build_folded_words(word_count)]

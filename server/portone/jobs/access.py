@@ -8,13 +8,13 @@ from portone.accounts.locks import lock_user
 from portone.accounts.sessions import Context
 from portone.core.database import Record, Transaction
 from portone.core.errors import NotFoundError
-from portone.jobs.models import JobModel
+from portone.jobs.models import JOB_COLUMNS, JobModel
 
 IS_CALLERS_JOB = or_(JobModel.admin_id == bindparam("user_id"), JobModel.supplier_id == bindparam("user_id"))
 
 SELECT_JOB = select(JobModel).where(JobModel.id == bindparam("job_id"), IS_CALLERS_JOB)
 LOCK_JOB = SELECT_JOB.with_for_update(key_share=True)
-UPDATE_JOB = update(JobModel).where(JobModel.id == bindparam("job_id")).returning(*JobModel.__table__.columns)
+UPDATE_JOB = update(JobModel).where(JobModel.id == bindparam("job_id")).returning(*JOB_COLUMNS)
 
 
 async def get_job_row(context: Context, job_id: UUID) -> Record:

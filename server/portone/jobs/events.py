@@ -1,14 +1,18 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 
-from sqlalchemy import insert
+from sqlalchemy import bindparam, insert
 
 from portone.core.database import Record, Transaction
-from portone.events.publisher import publish_change
-from portone.events.schemas import Topic
+from portone.core.sql import NOW
+from portone.events.publisher import NOTIFY, encode_envelope, publish_change
+from portone.events.schemas import ChangeEvent, Topic
 from portone.jobs.models import JobEventKind, JobEventModel
-from portone.notifications.outbox import Notification, enqueue_notifications
+from portone.notifications.outbox import INSERT_NOTIFICATIONS, Notification, build_outbox_parameters
 
-INSERT_JOB_EVENT = insert(JobEventModel).inline()
+INSERT_JOB_EVENT = insert(JobEventModel).values(
+    job_id=bindparam("event_job_id"), kind=bindparam("event_kind"), created_at=NOW
+)
+RECORD_JOB_EVENT = NOTIFY.add_cte(INSERT_JOB_EVENT.cte(), INSERT_NOTIFICATIONS.cte())
 
 CARD_TOPICS = (Topic.JOB, Topic.JOBS)
 # Building and supplier lists show counts of open and active jobs.
@@ -25,11 +29,11 @@ TOPICS_BY_KIND = {
     JobEventKind.TIMED_OUT: STATUS_TOPICS,
     JobEventKind.REASSIGNED: STATUS_TOPICS,
     JobEventKind.CANCELLED: STATUS_TOPICS,
-    JobEventKind.DUVRI_ACKNOWLEDGED: (Topic.JOB, Topic.BUILDINGS),
+    JobEventKind.DUVRI_ACKNOWLEDGED: (*CARD_TOPICS, Topic.BUILDINGS),
     JobEventKind.CHECKED_IN: VISIT_TOPICS,
     JobEventKind.CHECKED_OUT: VISIT_TOPICS,
     JobEventKind.VISIT_AUTO_CLOSED: VISIT_TOPICS,
-    JobEventKind.UPDATE_POSTED: (Topic.JOB, Topic.UPDATES),
+    JobEventKind.UPDATE_POSTED: (*CARD_TOPICS, Topic.UPDATES),
     JobEventKind.STATEMENT_SUBMITTED: (*CARD_TOPICS, Topic.STATEMENT),
     JobEventKind.STATEMENT_RETURNED: (*CARD_TOPICS, Topic.STATEMENT),
     JobEventKind.CLOSED: (*STATUS_TOPICS, Topic.STATEMENT),
@@ -37,12 +41,17 @@ TOPICS_BY_KIND = {
 
 
 async def record_job_event(
-    transaction: Transaction, job: Record, kind: JobEventKind, notifications: Iterable[Notification] = ()
+    transaction: Transaction, job: Record, kind: JobEventKind, notifications: Sequence[Notification] = ()
 ) -> None:
     """Write the event and its notifications, and tell both parties' sockets, all in `transaction`."""
-    await transaction.execute(INSERT_JOB_EVENT, {"job_id": job.id, "kind": kind, "created_at": transaction.now})
-    await enqueue_notifications(transaction, notifications)
-    await publish_job_change(transaction, job, *TOPICS_BY_KIND[kind])
+    change = ChangeEvent(topics=list(TOPICS_BY_KIND[kind]), job_id=job.id)
+    parameters = {
+        **build_outbox_parameters(transaction, notifications),
+        "event_job_id": job.id,
+        "event_kind": kind,
+        "payload": encode_envelope([job.admin_id, job.supplier_id], change),
+    }
+    await transaction.execute(RECORD_JOB_EVENT, parameters)
 
 
 async def publish_job_change(transaction: Transaction, job: Record, *topics: Topic) -> None:

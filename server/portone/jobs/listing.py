@@ -1,16 +1,19 @@
 """Job lists and counts. Each combination of filters has one statement, built on first use."""
 
+from contextlib import nullcontext
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from portone.accounts.models import Role
 from portone.accounts.sessions import Context
+from portone.core.database import force_custom_plans
 from portone.core.paging import AnySelect, Page, PagedStatement, PageRequest
-from portone.core.search import build_search_conditions, build_search_parameters
+from portone.core.search import build_folded_words, build_search_conditions, build_search_parameters
 from portone.core.sql import build_in_condition
 from portone.jobs.models import ACCEPTED_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, JobModel, JobStatus
 from portone.jobs.schemas import JobCounts, JobGroup, JobSummary
@@ -58,6 +61,12 @@ def build_visibility_condition(role: Role | None) -> ColumnElement[bool]:
     return and_(is_own_job, or_(JobModel.is_latest, ~was_offered_again))
 
 
+def build_prefix_condition(word_count: int) -> ColumnElement[bool]:
+    """Require that each word's first letters begin a word of the job, which the search index can answer."""
+    prefixes = array([func.left(word, 3) for word in build_folded_words(word_count)])
+    return JobModel.search_prefixes.contains(prefixes)
+
+
 @cache
 def build_list_statement(
     role: Role | None, group: JobGroup | None, has_building: bool, has_supplier: bool, word_count: int
@@ -65,6 +74,8 @@ def build_list_statement(
     statement = select_job_summary(role).where(
         build_visibility_condition(role), *build_search_conditions(JobModel.search_text, word_count)
     )
+    if word_count:
+        statement = statement.where(build_prefix_condition(word_count))
     if group:
         statement = statement.where(GROUP_CONDITIONS[group])
     if has_building:
@@ -87,9 +98,11 @@ async def list_jobs(context: Context, job_filter: JobFilter, page: PageRequest) 
         "supplier_id": job_filter.supplier_id,
         **words,
     }
-    return await statement.fetch_page(
-        context, page, parameters, lambda row: JobSummary.model_validate(build_job_fields(row, role))
-    )
+    # Common words are found fastest by reading from the newest job, and rare ones through the search index.
+    async with force_custom_plans(context) if words else nullcontext():
+        return await statement.fetch_page(
+            context, page, parameters, lambda row: JobSummary.model_validate(build_job_fields(row, role))
+        )
 
 
 @cache

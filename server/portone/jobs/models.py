@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text, UniqueConstraint, Uuid, text, true
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, Text, UniqueConstraint, Uuid, text, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portone.core.models import Base
-from portone.core.search import build_folded_column
+from portone.core.search import build_folded_sql
 
 
 class JobStatus(StrEnum):
@@ -55,6 +56,17 @@ FINISHED_STATUSES = (JobStatus.CLOSED, JobStatus.DECLINED, JobStatus.CANCELLED)
 
 IS_OPEN = text("status IN ('offered', 'active', 'submitted')")
 IS_UNRESOLVED = text("is_latest AND status IN ('offered', 'active', 'submitted', 'declined')")
+SEARCH_TEXT_SQL = build_folded_sql(
+    "number::text",
+    "building_name",
+    "street",
+    "city",
+    "work_type",
+    "supplier_name",
+    "supplier_company",
+    "admin_company",
+    "damage_description",
+)
 
 
 class JobModel(Base):
@@ -69,8 +81,17 @@ class JobModel(Base):
         Index(None, "building_id", "created_at", "id"),
         Index(None, "supplier_id", "admin_id", "created_at", "id"),
         Index("ix_jobs_unresolved_by_admin", "admin_id", "created_at", "id", postgresql_where=IS_UNRESOLVED),
-        Index("ix_jobs_open_by_supplier", "supplier_id", "created_at", "id", postgresql_where=IS_OPEN),
+        Index("ix_jobs_open_by_supplier", "supplier_id", "admin_id", postgresql_where=IS_OPEN),
         Index("ix_jobs_open_by_building", "building_id", postgresql_where=IS_OPEN),
+        # Every search reads the index's whole pending list, so the list is kept short (in kB).
+        Index(
+            "ix_jobs_search",
+            "admin_id",
+            "supplier_id",
+            "search_prefixes",
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 256},
+        ),
         Index(None, "offer_expires_at", postgresql_where=text("status = 'offered'")),
         Index(None, "reminder_due_at", postgresql_where=text("status = 'offered'")),
     )
@@ -121,25 +142,20 @@ class JobModel(Base):
     admin_name: Mapped[str]
     admin_company: Mapped[str | None]
 
-    search_text: Mapped[str] = mapped_column(
-        build_folded_column(
-            "number::text",
-            "building_name",
-            "street",
-            "city",
-            "work_type",
-            "supplier_name",
-            "supplier_company",
-            "admin_company",
-            "damage_description",
-        )
+    search_text: Mapped[str] = mapped_column(Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True)
+    search_prefixes: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), Computed(f"extract_word_prefixes({SEARCH_TEXT_SQL})", persisted=True), deferred=True
     )
+
+
+JOB_COLUMNS = [column for column in JobModel.__table__.columns if column.computed is None]
 
 
 class JobEventModel(Base):
     __tablename__ = "job_events"
+    __table_args__ = (Index(None, "job_id", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"), index=True)
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"))
     kind: Mapped[JobEventKind] = mapped_column(Text)
     created_at: Mapped[datetime]

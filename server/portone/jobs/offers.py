@@ -20,7 +20,7 @@ from portone.files.models import FileKind
 from portone.jobs.access import update_job
 from portone.jobs.events import record_job_event
 from portone.jobs.messages import build_offer_messages
-from portone.jobs.models import JobEventKind, JobModel, JobStatus, Urgency
+from portone.jobs.models import JOB_COLUMNS, JobEventKind, JobModel, JobStatus, Urgency
 from portone.jobs.schemas import JobInput
 from portone.jobs.snapshots import build_building_snapshot, build_user_snapshot
 from portone.suppliers.models import LinkModel
@@ -53,7 +53,7 @@ MARK_BUILDING_USED = (
     .values(last_used_at=NOW)
     .returning(*BuildingModel.__table__.columns)
 )
-INSERT_JOB = insert(JobModel).returning(*JobModel.__table__.columns)
+INSERT_JOB = insert(JobModel).returning(*JOB_COLUMNS)
 
 
 class JobIdTakenError(ConflictError):

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from portone.core.schemas import ApiModel, DecimalNumber, Description, Name, Note, OptionalNote
-from portone.jobs.models import CancelCause, JobStatus, Urgency
+from portone.jobs.models import CancelCause, JobEventKind, JobStatus, Urgency
 from portone.jobs.transitions import JobAction
 from portone.statements.models import StatementState
 from portone.updates.models import ProgressStatus
@@ -87,8 +87,16 @@ class OfferProgress(ApiModel):
     cancel_cause: CancelCause | None
 
 
+class JobEvent(ApiModel):
+    kind: JobEventKind
+    created_at: datetime
+
+
 class JobSummary(OfferProgress):
-    """`unansweredAt` is when the administrator was told of no reply; `offerExpiresAt` is when a backup takes over."""
+    """`unansweredAt` is when the administrator was told of no reply; `offerExpiresAt` is when a backup takes over.
+
+    `lastEvent` is set only while the job is active; the other statuses have their own timestamps.
+    """
 
     number: int
     building_id: UUID
@@ -106,6 +114,7 @@ class JobSummary(OfferProgress):
     offer_expires_at: datetime | None
     arrival_at: datetime | None
     on_site_since: datetime | None
+    last_event: JobEvent | None
     allowed_actions: list[JobAction]
 
 

@@ -8,8 +8,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from portone.accounts.models import Role, UserModel
 from portone.core.database import Record
 from portone.core.paging import AnySelect
-from portone.core.sql import build_in_condition
-from portone.jobs.models import JobModel, JobStatus
+from portone.core.sql import build_in_condition, build_json_object
+from portone.jobs.models import JobEventModel, JobModel, JobStatus
 from portone.jobs.schemas import JobSummary
 from portone.jobs.transitions import get_allowed_actions
 from portone.suppliers.contact import VISIBLE_PHONE
@@ -30,11 +30,16 @@ SNAPSHOT_COLUMNS = (
 )
 COPIED_COLUMNS = [column for column in JobModel.__table__.columns if column.name in JobSummary.model_fields]
 
+IS_ACTIVE = build_in_condition(JobModel.status, JobStatus.ACTIVE)
 ON_SITE_SINCE = case(
-    (
-        build_in_condition(JobModel.status, JobStatus.ACTIVE),
-        select(VisitModel.check_in_at).where(VisitModel.job_id == JobModel.id, IS_ON_SITE).scalar_subquery(),
-    )
+    (IS_ACTIVE, select(VisitModel.check_in_at).where(VisitModel.job_id == JobModel.id, IS_ON_SITE).scalar_subquery())
+)
+LAST_EVENT = (
+    select(build_json_object(kind=JobEventModel.kind, created_at=JobEventModel.created_at))
+    .where(JobEventModel.job_id == JobModel.id)
+    .order_by(JobEventModel.id.desc())
+    .limit(1)
+    .scalar_subquery()
 )
 SUPPLIER_PHONE = (
     select(VISIBLE_PHONE)
@@ -58,13 +63,14 @@ def select_job_summary(role: Role | None) -> AnySelect:
         *SNAPSHOT_COLUMNS,
         JobModel.is_latest,
         ON_SITE_SINCE.label("on_site_since"),
+        case((IS_ACTIVE, LAST_EVENT)).label("last_event"),
         supplier_phone.label("supplier_phone"),
         admin_phone.label("admin_phone"),
     )
 
 
 def build_job_fields(row: Record, role: Role | None) -> dict[str, Any]:
-    fields = row._asdict()
+    fields = dict(zip(row._fields, row, strict=True))
     fields["building"] = {
         "name": fields["building_name"],
         "street": fields["street"],

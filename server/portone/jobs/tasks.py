@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import or_, select
 
 from portone.core.database import Record, Transaction
+from portone.core.error_handlers import log_failure
 from portone.core.runtime import Runtime
 from portone.core.sql import build_in_condition
 from portone.jobs import messages
@@ -29,14 +30,21 @@ async def process_due_offers(runtime: Runtime) -> None:
             .limit(BATCH_SIZE)
         )
     for due_job in due_jobs:
-        async with runtime.begin_transaction() as transaction:
-            job = await lock_job_for_dispatch(transaction, due_job)
-            if job.status != JobStatus.OFFERED:
-                continue
-            if is_due(job.offer_expires_at, transaction.now):
-                await expire_offer(transaction, job)
-            elif is_due(job.reminder_due_at, transaction.now):
-                await report_unanswered_offer(transaction, job)
+        try:
+            async with runtime.begin_transaction() as transaction:
+                await process_offer(transaction, await lock_job_for_dispatch(transaction, due_job))
+        except Exception as error:
+            # The job stays due, and must not hold back the timers after it.
+            log_failure("offer_timer_failed", error)
+
+
+async def process_offer(transaction: Transaction, job: Record) -> None:
+    if job.status != JobStatus.OFFERED:
+        return
+    if is_due(job.offer_expires_at, transaction.now):
+        await expire_offer(transaction, job)
+    elif is_due(job.reminder_due_at, transaction.now):
+        await report_unanswered_offer(transaction, job)
 
 
 def is_due(time: datetime | None, now: datetime) -> bool:

@@ -1,15 +1,15 @@
 """Queues notifications in the transaction that causes them. The worker delivers them."""
 
-from collections.abc import Iterable
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, fields
 from uuid import UUID
 
-from sqlalchemy import insert
+from pydantic import TypeAdapter
+from sqlalchemy import JSON, Text, bindparam, cast, column, func, insert, select
 
-from portone.core.database import Transaction
+from portone.core.database import Parameters, Transaction
+from portone.core.sql import NOW
 from portone.notifications.models import Channel, OutboxModel
-
-INSERT_NOTIFICATION = insert(OutboxModel).inline()
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,18 +22,22 @@ class Notification:
     email: str | None = None
 
 
-async def enqueue_notifications(transaction: Transaction, notifications: Iterable[Notification]) -> None:
-    rows = [
-        {
-            "channel": notification.channel,
-            "user_id": notification.user_id,
-            "email": notification.email,
-            "job_id": notification.job_id,
-            "title": notification.title,
-            "body": notification.body,
-            "next_attempt_at": transaction.now,
-        }
-        for notification in notifications
-    ]
-    if rows:
-        await transaction.execute(INSERT_NOTIFICATION, rows)
+NOTIFICATION_LIST = TypeAdapter(list[Notification])
+COLUMN_NAMES = [field.name for field in fields(Notification)]
+
+# The rows arrive as one JSON parameter, so that the statement is the same for any number of them.
+NEW_ROWS = (
+    func.json_to_recordset(cast(bindparam("notifications", type_=Text), JSON))
+    .table_valued(*(column(name, OutboxModel.__table__.columns[name].type) for name in COLUMN_NAMES))
+    .render_derived(with_types=True)
+)
+INSERT_NOTIFICATIONS = insert(OutboxModel).from_select([*COLUMN_NAMES, "next_attempt_at"], select(NEW_ROWS, NOW))
+
+
+def build_outbox_parameters(transaction: Transaction, notifications: Sequence[Notification]) -> Parameters:
+    return {"notifications": NOTIFICATION_LIST.dump_json(list(notifications)).decode(), "now": transaction.now}
+
+
+async def enqueue_notifications(transaction: Transaction, notifications: Sequence[Notification]) -> None:
+    if notifications:
+        await transaction.execute(INSERT_NOTIFICATIONS, build_outbox_parameters(transaction, notifications))

@@ -89,6 +89,19 @@ async def test_search_finds_no_job_of_another_administrator(offered_job, create_
     assert await list_work_types(await create_admin(), search="aurora") == []
 
 
+@pytest.mark.parametrize("search", ["a", "au", "aur", "auro"])
+async def test_search_matches_while_a_word_is_being_typed(admin, offered_job, search):
+    assert await list_work_types(admin, search=search) == ["Plumbing"]
+
+
+async def test_card_of_an_active_job_names_its_last_event(admin, supplier, active_job):
+    await supplier.post_action(active_job, "updates", status="started")
+
+    (job,) = (await admin.get("/jobs"))["items"]
+
+    assert job["lastEvent"]["kind"] == "update_posted"
+
+
 async def test_building_filter(admin, supplier, offered_job):
     other_building = await admin.create_building()
     await admin.create_job(other_building, supplier, workType="Lift")
