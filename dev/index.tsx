@@ -1,14 +1,13 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
 import { createBaseServices } from '../src/services/device/baseServices';
 import type { Services } from '../src/services/device/types';
 import { createBrowserServices } from './browser/browserServices';
-import { AccountChooser, identity } from './standIns/identity';
 import { createFakePush } from './standIns/fakePush';
+import { AccountChooser, identity } from './standIns/identity';
 import { PdfView } from './standIns/PdfView';
 import { snackbar, SnackbarHost } from './standIns/snackbar';
 
@@ -25,11 +24,10 @@ const services: Services = {
 
 function DevRoot(): ReactElement {
   return (
-    <SafeAreaProvider>
-      <App services={services} />
+    <App services={services}>
       <AccountChooser />
       <SnackbarHost />
-    </SafeAreaProvider>
+    </App>
   );
 }
 

@@ -73,6 +73,15 @@ test('reports a denied permission without opening the camera', async () => {
   expect(nativePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('reports the storage permission that Android 9 requires as denied too', async () => {
+  nativePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  nativePicker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+  );
+
+  expect(await photoPicker.takePhoto()).toEqual({ status: 'denied' });
+});
+
 test('recovers a photo that was taken before the activity was destroyed', async () => {
   nativePicker.getPendingResultAsync.mockResolvedValue(createResult('4000x3000.jpeg'));
 

@@ -53,8 +53,16 @@ export function createPhotoPicker(getFileSize: (uri: string) => Promise<number>)
       if (!granted) {
         return { status: 'denied' };
       }
-      const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
-      return { status: 'granted', photos: await convertAssets(assets) };
+      try {
+        const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
+        return { status: 'granted', photos: await convertAssets(assets) };
+      } catch (error) {
+        // Before Android 10, launchCameraAsync also asks for the storage permission.
+        if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS') {
+          return { status: 'denied' };
+        }
+        throw error;
+      }
     },
 
     async pickPhotos(maxCount) {
