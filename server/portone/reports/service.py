@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from portone.accounts.sessions import Context
 from portone.core.clock import ROME
 from portone.core.database import Record
-from portone.core.errors import InvalidInputError, NotFoundError
+from portone.core.errors import ConflictError, InvalidInputError, NotFoundError
 from portone.events.schemas import Topic
 from portone.jobs.access import lock_job, update_job
 from portone.jobs.events import publish_job_change
@@ -41,6 +41,8 @@ async def save_line(context: Context, job_id: UUID, line_id: UUID, line_input: R
         return ReportLine.model_validate(existing)
 
     check_transition(job, JobAction.EDIT_REPORT)
+    if existing is not None and existing.deleted_at is not None:
+        raise ConflictError("line_deleted", "This line has been deleted. Add it again as a new line.")
     if line_input.kind == LineKind.LABOUR and line_input.date > context.now.astimezone(ROME).date():
         raise InvalidInputError("future_date", "The date cannot be after today.", field="date")
     if existing is None:
@@ -91,11 +93,9 @@ async def find_line(context: Context, line_id: UUID) -> Record | None:
 
 
 async def is_replay(context: Context, line: Record, write_id: UUID | None, values: dict[str, Any]) -> bool:
-    """Return whether the write was applied before. No write applies to a deleted line."""
-    if line.deleted_at is not None:
-        return True
+    """Return whether the write was applied before. Without `write_id`, any write to a deleted line may have been."""
     if write_id is None:
-        return all(getattr(line, name) == value for name, value in values.items())
+        return line.deleted_at is not None or all(getattr(line, name) == value for name, value in values.items())
     return await context.has_rows(
         select(ReportLineWriteModel.id).where(
             ReportLineWriteModel.line_id == line.id, ReportLineWriteModel.id == write_id
