@@ -13,7 +13,7 @@ def format_time(time: datetime) -> str:
 
 
 def format_duration(duration: timedelta) -> str:
-    hours, minutes = divmod(duration // timedelta(minutes=1), 60)
+    hours, minutes = divmod((duration + timedelta(seconds=30)) // timedelta(minutes=1), 60)
     if not hours:
         return f"{minutes} min"
     return f"{hours} h {minutes} min" if minutes else f"{hours} h"
