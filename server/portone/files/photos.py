@@ -4,12 +4,13 @@ from io import BytesIO
 from typing import BinaryIO
 
 from PIL import ExifTags, ImageOps
-from PIL.Image import Image
+from PIL.Image import DecompressionBombError, Image
 from PIL.JpegImagePlugin import JpegImageFile
 
 from portone.core.errors import InvalidInputError
 
 MAX_LONG_EDGE = 2048
+TOO_LARGE_MESSAGE = f"A photo can be at most {MAX_LONG_EDGE} pixels on its long edge."
 THUMBNAIL_SIZE = (480, 480)
 # JFIF and colour profile segments. Any other, such as Exif or XMP, can hold a location.
 HARMLESS_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0")
@@ -29,11 +30,12 @@ def prepare_photo(content: BinaryIO) -> Photo:
     """Check that `content` is a whole JPEG, and return it upright and without metadata, with its thumbnail."""
     try:
         image = JpegImageFile(content)
+    except DecompressionBombError as error:
+        raise InvalidInputError("photo_too_large", TOO_LARGE_MESSAGE, field="file") from error
     except DECODING_ERRORS as error:
         raise InvalidInputError("not_a_photo", "This file is not a JPEG photo.", field="file") from error
     if max(image.size) > MAX_LONG_EDGE:
-        message = f"A photo can be at most {MAX_LONG_EDGE} pixels on its long edge."
-        raise InvalidInputError("photo_too_large", message, field="file")
+        raise InvalidInputError("photo_too_large", TOO_LARGE_MESSAGE, field="file")
     try:
         upright_image = rotate_upright(image)
     except DECODING_ERRORS as error:

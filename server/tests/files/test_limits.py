@@ -1,3 +1,4 @@
+import struct
 from uuid import uuid4
 
 import pytest
@@ -84,6 +85,14 @@ async def test_photo_one_pixel_over_the_limit_is_refused_with_the_limit(admin, s
 
     assert response.status_code == 422
     assert "2048 pixels" in response.json()["message"]
+
+
+async def test_200_megapixel_photo_is_refused_from_its_header_with_the_limit(admin):
+    content = create_image((64, 48)).replace(struct.pack(">HH", 48, 64), struct.pack(">HH", 12240, 16320), 1)
+
+    response = await admin.request_upload("photo", content)
+
+    assert (response.status_code, response.json()["code"]) == (422, "photo_too_large")
 
 
 async def test_100_mb_upload_is_refused_without_being_read(client, admin):
