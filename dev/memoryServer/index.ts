@@ -5,12 +5,14 @@ import { addBuildingRoutes } from './routes/buildings';
 import { addDispatchRoutes } from './routes/dispatch';
 import { addJobRoutes } from './routes/jobs';
 import { addSiteRoutes } from './routes/site';
+import { addStatementRoutes } from './routes/statements';
 import { addSupplierRoutes } from './routes/suppliers';
 import { addWorkRoutes } from './routes/work';
 import { createSocketServer, type SocketServer } from './sockets';
 
 export * from './builders';
 export * from './siteBuilders';
+export * from './statementBuilders';
 export * from './workBuilders';
 export { HttpError, NetworkError } from './router';
 
@@ -29,5 +31,6 @@ export function createMemoryServer(initialRecords: Partial<MemoryRecords> = {}):
   addDispatchRoutes(router, records);
   addSiteRoutes(router, records);
   addWorkRoutes(router, records);
+  addStatementRoutes(router, records);
   return { ...router, ...createSocketServer(), records };
 }

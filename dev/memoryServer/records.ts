@@ -7,6 +7,8 @@ import type {
   Job,
   MaterialSuggestion,
   ReportLine,
+  Statement,
+  StatementDefaults,
   SupplierLink,
   Update,
   User,
@@ -26,6 +28,8 @@ export interface MemoryRecords {
   reportLines: ReportLine[];
   reportRevision: number;
   materialSuggestions: MaterialSuggestion[];
+  statements: Statement[];
+  statementDefaults: StatementDefaults;
   visits: Visit[];
   attendance: Attendance[];
   duvriVersions: DuvriVersion[];
@@ -44,6 +48,8 @@ export function createRecords(overrides: Partial<MemoryRecords>): MemoryRecords 
     reportLines: [],
     reportRevision: 0,
     materialSuggestions: [],
+    statements: [],
+    statementDefaults: { labourRateCents: null, extraLines: [], notes: null },
     visits: [],
     attendance: [],
     duvriVersions: [],
