@@ -56,10 +56,15 @@ def generate_cases(operation_id, mode):
     return cases
 
 
-def insert_real_records(body, valid_body):
-    if not isinstance(body, dict):
-        return body
-    return {**body, **{name: valid_body[name] for name in RECORD_FIELDS if name in body and name in valid_body}}
+def build_case_bodies(case, valid_body, case_index):
+    """Return the generated body with real records and, since few of those pass every rule, one field of it alone."""
+    if not case.media_type:
+        return [None]
+    if not isinstance(case.body, dict) or not case.body:
+        return [case.body]
+    records = {name: valid_body[name] for name in RECORD_FIELDS if name in case.body and name in valid_body}
+    field_name = list(case.body)[case_index % len(case.body)]
+    return [{**case.body, **records}, {**valid_body, field_name: case.body[field_name]}]
 
 
 def replace_each_value(body, replacement):
@@ -87,8 +92,9 @@ async def find_server_errors(scene, operation_id, requests):
 async def test_generated_requests(scene, operation_id, mode):
     valid_body = build_valid_body(operation_id, scene)
     requests = [
-        (insert_real_records(case.body, valid_body) if case.media_type else None, case.query)
-        for case in generate_cases(operation_id, mode)
+        (body, case.query)
+        for case_index, case in enumerate(generate_cases(operation_id, mode))
+        for body in build_case_bodies(case, valid_body, case_index)
     ]
 
     assert await find_server_errors(scene, operation_id, requests) == []
