@@ -29,11 +29,9 @@ export function isJobOfDraft(job: Job, draft: JobDraft): boolean {
     return false;
   }
   const input = createJobInput(job.id, { ...draft, buildingId, supplierId });
-  const storedInput: JobInput = { ...job, fallbackSupplierIds: job.fallbackSuppliers?.map(({ id }) => id) } as JobInput;
+  const storedInput = { ...job, fallbackSupplierIds: job.fallbackSuppliers?.map(({ id }) => id) ?? [] };
   const fieldNames = Object.keys(input) as (keyof JobInput)[];
-  return fieldNames
-    .filter((name) => name !== 'fallbackSupplierIds' || job.status === 'offered')
-    .every((name) => String(input[name]) === String(storedInput[name]));
+  return fieldNames.every((name) => JSON.stringify(input[name]) === JSON.stringify(storedInput[name]));
 }
 
 /** Whether `draft` is for another building or supplier than `presets` names. */
