@@ -124,6 +124,7 @@ export function buildJob(overrides: Partial<Job> = {}): Job {
     offerExpiresAt: null,
     arrivalAt: null,
     onSiteSince: null,
+    lastEvent: null,
     adminNotes: null,
     accessNotes: null,
     declineReason: null,

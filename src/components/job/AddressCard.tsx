@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { JobPreview } from '../../hooks/job/useJob';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { formatFullAddress, formatLocality } from '../../utils/address';
+import { joinParts } from '../../utils/text';
 import { AppText, Button, Card, IconButton, ListRow, Notice } from '../ui';
 
 interface AddressCardProps {
   job: JobPreview;
-  /** Leaves out the building's name and reduces the maps link to an icon. */
+  /** Leads with the street and reduces the maps link to an icon. */
   compact?: boolean;
 }
 
@@ -25,7 +26,7 @@ export function AddressCard({ job: { building, accessNotes }, compact = false }:
       {compact ? (
         <ListRow
           title={building.street}
-          subtitle={formatLocality(building)}
+          subtitle={joinParts(building.name, formatLocality(building))}
           maxLineCount={0}
           trailing={<IconButton tone="info" {...mapsAction} />}
         />

@@ -11,13 +11,15 @@ import { ReassignButtons } from './ReassignButtons';
 
 interface AdminJobCardProps {
   job: JobSummary;
+  hidesBuilding?: boolean;
 }
 
-export function AdminJobCard({ job }: AdminJobCardProps): ReactElement {
+export function AdminJobCard({ job, hidesBuilding }: AdminJobCardProps): ReactElement {
   const now = useNow();
   return (
     <JobCard
       job={job}
+      hidesBuilding={hidesBuilding}
       tags={
         <>
           {job.urgency === 'urgent' && <UrgencyTag urgency="urgent" />}

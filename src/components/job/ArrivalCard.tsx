@@ -31,7 +31,7 @@ export function ArrivalCard({ job }: ArrivalCardProps): ReactElement {
           icon="car"
           tone={job.arrivalAt ? 'success' : 'neutral'}
           title={job.arrivalAt ? `Arriving by ${formatTimestamp(job.arrivalAt, now)}` : 'No arrival estimate'}
-          subtitle={job.arrivalAt ? 'The administrator sees this' : 'Say when you can be there'}
+          subtitle={job.arrivalAt ? 'Your estimate' : 'Say when you can be there'}
           trailing={
             <AppText variant="label" color="primary">
               {job.arrivalAt ? 'Change' : 'Add'}

@@ -9,6 +9,9 @@ import { PhotoGrid } from '../file/PhotoGrid';
 import { AppText, Card, IconTile } from '../ui';
 import { UrgencyTag } from './JobTags';
 
+/** A longer type of work would wrap onto many lines at title size. */
+const MAX_TITLE_LENGTH = 24;
+
 interface DamageCardProps {
   job: JobPreview;
   /** A large title with an icon tile, for when the damage is the screen's subject. */
@@ -23,7 +26,11 @@ export function DamageCard({ job, prominent = false, children }: DamageCardProps
       <View style={styles.header}>
         {prominent && <IconTile icon={getWorkTypeIcon(job.workType)} />}
         <View style={styles.titleRow}>
-          <AppText role="heading" variant={prominent ? 'title' : 'bodyStrong'} style={styles.title}>
+          <AppText
+            role="heading"
+            variant={prominent && job.workType.length <= MAX_TITLE_LENGTH ? 'title' : 'bodyStrong'}
+            style={styles.title}
+          >
             {job.workType}
           </AppText>
           <UrgencyTag urgency={job.urgency} />

@@ -9,7 +9,7 @@ interface JobHistoryListProps {
   /** Content that scrolls above the jobs. */
   header: ReactNode;
   emptyMessage: string;
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
 /** The scrolling body of a building's or supplier's screen, with all of its jobs. */
@@ -18,7 +18,7 @@ export function JobHistoryList({ filters, header, emptyMessage, footer }: JobHis
     <PagedList
       {...useJobList(filters)}
       getKey={(job) => job.id}
-      renderItem={(job) => <AdminJobCard job={job} />}
+      renderItem={(job) => <AdminJobCard job={job} hidesBuilding={filters.buildingId !== undefined} />}
       skeleton={<CardListSkeleton cardCount={2} hasTags />}
       header={
         <>

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useJob } from '../../hooks/job/useJob';
+import type { PendingCount, PendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Tone } from '../../theme';
-import type { JobDuvri, JobSummary, StatementState } from '../../types/api';
-import { ListRow, RowGroup } from '../ui';
+import type { Job, JobDuvri, JobSummary, StatementState } from '../../types/api';
+import { PendingTag } from '../queue/PendingTag';
+import { JobReportRow } from '../statement/JobReportRow';
+import { ListRow, RowGroup, TagRow } from '../ui';
 import { describeDuvri, describeReport, describeStatement, describeUpdates, describeVisits } from './sectionSummaries';
 
 const STATEMENT_TONES: Record<StatementState, Tone> = {
@@ -22,12 +25,23 @@ function getDuvriTone(duvri: JobDuvri | null | undefined): Tone {
   return duvri.ackAt ? 'success' : 'warning';
 }
 
+function renderPendingTag(count: PendingCount | undefined): ReactElement | null {
+  return count?.totalCount ? (
+    <TagRow>
+      <PendingTag count={count} />
+    </TagRow>
+  ) : null;
+}
+
 interface JobSectionRowsProps {
   job: JobSummary;
+  totals: Partial<Pick<Job, 'updates' | 'report'>>;
+  /** What the supplier's offline queue holds for this job. */
+  pendingCounts?: PendingCounts;
 }
 
 /** Links to the parts of an accepted job. Their summaries appear once the job's detail has loaded. */
-export function JobSectionRows({ job }: JobSectionRowsProps): ReactElement {
+export function JobSectionRows({ job, totals, pendingCounts }: JobSectionRowsProps): ReactElement {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isSupplier = useCurrentUser().role === 'supplier';
@@ -56,15 +70,19 @@ export function JobSectionRows({ job }: JobSectionRowsProps): ReactElement {
       <ListRow
         icon="chatbubbles"
         title="Updates"
-        subtitle={detail && describeUpdates(detail.updates)}
+        subtitle={totals.updates && describeUpdates(totals.updates)}
         onPress={() => navigation.navigate('Updates', params)}
-      />
+      >
+        {renderPendingTag(pendingCounts?.updates)}
+      </ListRow>
       <ListRow
         icon="list"
         title="Work report"
-        subtitle={detail && describeReport(detail.report, formatters)}
+        subtitle={totals.report && describeReport(totals.report, formatters)}
         onPress={() => navigation.navigate('WorkReport', params)}
-      />
+      >
+        {renderPendingTag(pendingCounts?.report)}
+      </ListRow>
       <ListRow
         icon="receipt"
         tone={detail?.statement ? STATEMENT_TONES[detail.statement.state] : 'neutral'}
@@ -76,6 +94,7 @@ export function JobSectionRows({ job }: JobSectionRowsProps): ReactElement {
             : undefined
         }
       />
+      <JobReportRow job={job} />
     </RowGroup>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { JobPreview } from '../../hooks/job/useJob';
+import { usePendingCounts } from '../../hooks/queue/usePendingCounts';
+import { useWorkTotals } from '../../hooks/queue/useWorkTotals';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { Notice } from '../ui';
@@ -14,6 +16,10 @@ import { getSupplierNotice } from './statusNotices';
 
 interface SupplierJobContentProps {
   job: JobPreview;
+}
+
+function SupplierSectionRows({ job }: SupplierJobContentProps): ReactElement {
+  return <JobSectionRows job={job} totals={useWorkTotals(job)} pendingCounts={usePendingCounts(job.id)} />;
 }
 
 /** The cards of the supplier's job detail: the damage leads an offer, the next steps lead an accepted job. */
@@ -34,7 +40,7 @@ export function SupplierJobContent({ job }: SupplierJobContentProps): ReactEleme
           {isOnTheWay && <ArrivalCard job={job} />}
           <AddressCard job={job} compact />
           <DamageCard job={job} />
-          <JobSectionRows job={job} />
+          <SupplierSectionRows job={job} />
         </>
       )}
       <AdministratorCard job={job} />

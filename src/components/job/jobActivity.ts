@@ -1,10 +1,18 @@
 import { isAfter } from 'date-fns';
 
-import type { JobSummary } from '../../types/api';
+import type { JobEventKind, JobSummary } from '../../types/api';
 import { formatDuration, formatRelativeTime, formatTimestamp, getElapsedSeconds } from '../../utils/dates';
 import { getPartyName } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
-import type { IconTextProps } from '../ui';
+import type { IconName, IconTextProps } from '../ui';
+
+/** The events of an active job that supersede its acceptance and arrival estimate. */
+const WORK_EVENTS: Partial<Record<JobEventKind, { icon: IconName; phrase: string }>> = {
+  checked_out: { icon: 'exit-outline', phrase: 'checked out' },
+  visit_auto_closed: { icon: 'timer-outline', phrase: 'was checked out automatically' },
+  update_posted: { icon: 'chatbubble-outline', phrase: 'posted an update' },
+  statement_returned: { icon: 'arrow-undo-outline', phrase: 'got the statement back' },
+};
 
 function describeOffer(job: JobSummary, supplierName: string, now: Date): IconTextProps {
   if (job.unansweredAt) {
@@ -20,8 +28,10 @@ function describeActiveJob(job: JobSummary, supplierName: string, now: Date): Ic
   if (job.onSiteSince) {
     return { icon: 'time-outline', text: `${supplierName}, since ${formatTimestamp(job.onSiteSince, now)}` };
   }
-  if (job.returnComment) {
-    return { icon: 'arrow-undo-outline', text: `Statement returned to ${supplierName}` };
+  const workEvent = job.lastEvent && WORK_EVENTS[job.lastEvent.kind];
+  if (job.lastEvent && workEvent) {
+    const eventTime = formatRelativeTime(job.lastEvent.createdAt, now);
+    return { icon: workEvent.icon, text: `${supplierName} ${workEvent.phrase} ${eventTime}` };
   }
   if (job.arrivalAt && isAfter(job.arrivalAt, now)) {
     return { icon: 'car-outline', text: `${supplierName}, arriving by ${formatTimestamp(job.arrivalAt, now)}` };

@@ -2,9 +2,9 @@ import { isAfter } from 'date-fns';
 
 import type { JobPreview } from '../../hooks/job/useJob';
 import {
-  formatDateTime,
   formatDuration,
   formatRelativeTime,
+  formatShortDate,
   formatTimestamp,
   getElapsedSeconds,
 } from '../../utils/dates';
@@ -19,10 +19,11 @@ function formatTotal({ statement }: JobPreview, { formatMoney }: Formatters): st
 }
 
 function getClosedNotice(job: JobPreview, now: Date, formatters: Formatters): NoticeProps {
+  const approvalDate = formatShortDate(job.closedAt ?? now, now);
   return {
     tone: 'success',
     title: 'Job closed',
-    message: joinParts(formatTotal(job, formatters), job.closedAt && `Approved ${formatDateTime(job.closedAt, now)}`),
+    message: `${formatTotal(job, formatters) ?? 'Statement'} approved on ${approvalDate}`,
   };
 }
 

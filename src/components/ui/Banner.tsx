@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   },
   inset: {
     marginTop: spacing.sm,
+    marginBottom: spacing.xs,
     marginHorizontal: layout.gutter,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,32 @@ interface BottomSheetProps extends SheetProps {
   /** Set to false when `children` is a list that scrolls by itself; the sheet then has full height. */
   scrollable?: boolean;
   children?: ReactNode;
+}
+
+interface SheetContentProps {
+  children: ReactNode;
+}
+
+/** Scrolls to its end when the keyboard opens, which is where a sheet has its text field. */
+function SheetContent({ children }: SheetContentProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (isKeyboardVisible) {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+  }, [isKeyboardVisible, height]);
+  return (
+    <ScrollView
+      ref={scrollView}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function BottomSheet({
@@ -66,13 +92,7 @@ export function BottomSheet({
             </AppText>
             <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
           </View>
-          {scrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
+          {scrollable ? <SheetContent>{children}</SheetContent> : <View style={styles.fill}>{children}</View>}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

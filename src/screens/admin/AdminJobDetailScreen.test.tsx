@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildJob, CREATED_AT, createMemoryServer } from '../../../dev/memoryServer';
 import { renderScreen } from '../../testing/render';
@@ -92,4 +92,18 @@ test('an unknown job shows the server’s message', async () => {
   await renderScreen('JobDetail', { jobId: 'unknown' });
 
   expect(await screen.findByText('This no longer exists.')).toBeOnTheScreen();
+});
+
+test('Close job shows the total before it approves the statement', async () => {
+  const statement = { revision: 1, state: 'submitted', totalCents: 13750, submittedAt: CREATED_AT };
+  const { server } = await renderJob(
+    buildJob({ ...ACCEPTED, status: 'submitted', statement, allowedActions: ['approve_statement'] }),
+  );
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close job' }));
+
+  expect(screen.getByRole('button', { name: 'Approve and close' })).toBeOnTheScreen();
+  const [sheet] = screen.getAllByLabelText('Approve and close this job?');
+  expect(within(sheet).getByText('€137.50')).toBeOnTheScreen();
+  expect(server.getRequests('POST', '/jobs/{id}/statement/approve')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AdminJobActions } from '../../components/job/AdminJobActions';
 import { DamageCard } from '../../components/job/DamageCard';
@@ -7,6 +7,7 @@ import { JobSectionRows } from '../../components/job/JobSectionRows';
 import { JobStatusTag } from '../../components/job/JobTags';
 import { BackupSuppliersCard, CurrentOfferCard, EarlierOffers } from '../../components/job/OfferTracking';
 import { getAdminNotice } from '../../components/job/statusNotices';
+import { CloseJobSheet } from '../../components/statement/CloseJobSheet';
 import { ActionBar, Button, Card, DetailHeader, IconText, ListRow, Notice, ScrollScreen } from '../../components/ui';
 import { OnSiteCard } from '../../components/visit/OnSiteCard';
 import { useFollowLatestAttempt } from '../../hooks/job/useFollowLatestAttempt';
@@ -22,6 +23,7 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
   const { query, job } = useJobPreview(jobId);
   const formatters = useFormatters();
   const now = useNow();
+  const [isCloseSheetVisible, setIsCloseSheetVisible] = useState(false);
   useFollowLatestAttempt(job);
   if (!job) {
     return <JobDetailFallback query={query} />;
@@ -33,8 +35,22 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
     </ActionBar>
   );
   const approveBar = job.allowedActions.includes('approve_statement') && (
-    <ActionBar>
-      <Button label="Review statement" onPress={() => navigation.navigate('Statement', { jobId })} />
+    <ActionBar
+      secondary={
+        <Button
+          label="Review"
+          aria-label="Review statement"
+          variant="outline"
+          onPress={() => navigation.navigate('Statement', { jobId })}
+        />
+      }
+    >
+      <Button
+        label="Close job"
+        icon="checkmark"
+        disabled={!job.statement}
+        onPress={() => setIsCloseSheetVisible(true)}
+      />
     </ActionBar>
   );
 
@@ -62,7 +78,7 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
       <DamageCard job={job}>
         {job.adminNotes !== null && <IconText icon="document-text-outline" text={job.adminNotes} />}
       </DamageCard>
-      {job.acceptedAt !== null && <JobSectionRows job={job} />}
+      {job.acceptedAt !== null && <JobSectionRows job={job} totals={job} />}
       <Card onPress={() => navigation.navigate('BuildingDetail', { buildingId: job.buildingId })}>
         <ListRow
           icon="business"
@@ -74,6 +90,7 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
       </Card>
       <EarlierOffers job={job} />
       <AdminJobActions job={job} />
+      <CloseJobSheet job={job} visible={isCloseSheetVisible} onClose={() => setIsCloseSheetVisible(false)} />
     </ScrollScreen>
   );
 }

@@ -86,6 +86,14 @@ test('a card calls the supplier in one tap', async () => {
   expect(services.links.openDialer).toHaveBeenCalledWith('+39 333 555 0101');
 });
 
+test('a check-out replaces an arrival estimate that is still in the future', async () => {
+  const arrivalAt = new Date(Date.now() + 1_800_000).toISOString();
+  const lastEvent = { kind: 'checked_out', createdAt: new Date().toISOString() };
+  await renderJobsTab({ jobs: [{ ...onSiteJob, onSiteSince: null, arrivalAt, lastEvent }] });
+
+  expect(await screen.findByText('Idraulica Ferri checked out just now')).toBeOnTheScreen();
+});
+
 test('a live event updates the card', async () => {
   const { server } = await renderJobsTab({ jobs: [offeredJob] });
   await screen.findByText(/^Sent to Idraulica Ferri/);

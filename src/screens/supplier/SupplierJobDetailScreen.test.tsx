@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   buildJob,
+  buildOpenVisit,
   buildSupplier,
   CREATED_AT,
   createMemoryServer,
@@ -19,8 +20,8 @@ const buildActiveJob = (overrides = {}) =>
     ...overrides,
   });
 
-async function renderJob(job) {
-  const server = createMemoryServer({ user: buildSupplier(), jobs: [job] });
+async function renderJob(job, visits = []) {
+  const server = createMemoryServer({ user: buildSupplier(), jobs: [job], visits });
   const environment = await renderScreen('JobDetail', { jobId: job.id }, { server });
   await screen.findByText(job.damageDescription);
   return environment;
@@ -165,13 +166,18 @@ describe('an active job', () => {
     expect(server.getRequests('PUT', '/jobs/{id}/arrival')).toMatchObject([{ body: { arrivalMinutes: 30 } }]);
   });
 
-  test.each([
-    [null, 'Scan to check in'],
-    [CREATED_AT, 'Scan to check out'],
-  ])('on site since %s offers "%s"', async (onSiteSince, expectedLabel) => {
-    await renderJob(buildActiveJob({ onSiteSince }));
+  test('offers to check in before a visit', async () => {
+    await renderJob(buildActiveJob());
 
-    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan to check in' })).toBeOnTheScreen();
+  });
+
+  test('shows the timer and offers to check out during a visit', async () => {
+    const job = buildActiveJob({ onSiteSince: CREATED_AT });
+    await renderJob(job, [buildOpenVisit(job)]);
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan to check out' })).toBeOnTheScreen();
   });
 
   test('shows the comment of a returned statement', async () => {

@@ -7,6 +7,7 @@ import { JobStatusTag } from '../../components/job/JobTags';
 import { OfferDeadline } from '../../components/job/OfferDeadline';
 import { SupplierJobContent } from '../../components/job/SupplierJobContent';
 import { ActionBar, Button, DetailHeader, ScrollScreen, SectionHeader } from '../../components/ui';
+import { ScanButton } from '../../components/visit/ScanButton';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useAcceptJob } from '../../hooks/job/useJobActions';
 import { useMarkOfferSeen } from '../../hooks/job/useMarkOfferSeen';
@@ -55,11 +56,7 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
   );
   const scanBar = job.allowedActions.includes('scan') && (
     <ActionBar>
-      <Button
-        label={job.onSiteSince ? 'Scan to check out' : 'Scan to check in'}
-        icon="qr-code"
-        onPress={() => navigation.navigate('Scanner', { jobId })}
-      />
+      <ScanButton job={job} />
     </ActionBar>
   );
 
