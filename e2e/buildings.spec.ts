@@ -26,7 +26,7 @@ test('a new building opens, and is in the list after going back', async ({ arran
 test('a save that fails offline keeps the form, and succeeds after reconnecting', async ({ arrange, openPhone }) => {
   const phone = await openPhone(await arrange.createAdmin());
   const { page } = phone;
-  await page.getByRole('button', { name: 'Add a building' }).click();
+  await page.getByRole('button', { name: 'Add building' }).click();
   await fillFields(page, ADDRESS);
   await phone.goOffline();
 

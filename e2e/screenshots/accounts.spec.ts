@@ -1,8 +1,5 @@
 import { captureScreen, expect, test } from '../support';
-import { fillFields, openTab, revokeSession } from '../support/accounts';
-
-const LONG_NAME =
-  'Consorzio Artigiano Manutenzioni Idrauliche e Termotecniche dei Fratelli Ferri, Gallo e Conti di San Giovanni Valdarno';
+import { fillFields, LONG_COMPANY_NAME, openTab, revokeSession } from '../support/accounts';
 
 test('sign-in', async ({ openPhone }) => {
   const { page } = await openPhone();
@@ -74,7 +71,9 @@ test('supplier profile', async ({ arrange, openPhone }) => {
 });
 
 test('profile with long names', async ({ arrange, openPhone }) => {
-  const { page } = await openPhone(await arrange.createSupplier(null, { company: LONG_NAME, trade: 'Pest control' }));
+  const { page } = await openPhone(
+    await arrange.createSupplier(null, { company: LONG_COMPANY_NAME, trade: 'Pest control' }),
+  );
   await openTab(page, 'Profile');
   await captureScreen(page, 'account-profile-long-names');
 
@@ -90,7 +89,8 @@ test('profile with long names', async ({ arrange, openPhone }) => {
 test('incoming notification', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   const supplier = await arrange.createSupplier(admin);
-  const { page } = await openPhone(supplier);
+  const { page, signIn } = await openPhone();
+  await Promise.all([page.waitForResponse('**/me/push-token'), signIn(supplier.email)]);
   await openTab(page, 'Profile');
   await arrange.createOfferedJob({ admin, supplier });
   await expect(page.getByRole('status', { name: 'New notification' })).toBeVisible();

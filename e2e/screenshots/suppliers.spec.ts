@@ -1,10 +1,7 @@
 import { addDays } from 'date-fns';
 
 import { captureScreen, expect, test } from '../support';
-import { fillFields, openTab } from '../support/accounts';
-
-const LONG_NAME =
-  'Consorzio Artigiano Manutenzioni Idrauliche e Termotecniche dei Fratelli Ferri, Gallo e Conti di San Giovanni Valdarno';
+import { fillFields, LONG_COMPANY_NAME, openTab } from '../support/accounts';
 
 test('first supplier', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createAdmin());
@@ -65,13 +62,13 @@ test('supplier with long names', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   await arrange.createSupplier(admin, {
     displayName: 'Maria Vittoria Alessandra Della Rovere Sforza Visconti',
-    company: LONG_NAME,
+    company: LONG_COMPANY_NAME,
     trade: 'Restoration of historic façades, frescoes and wrought-iron balconies',
   });
   const { page } = await openPhone(admin);
   await openTab(page, 'Suppliers');
-  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await expect(page.getByText(LONG_COMPANY_NAME)).toBeVisible();
   await captureScreen(page, 'suppliers-long-names');
-  await page.getByText(LONG_NAME).click();
+  await page.getByText(LONG_COMPANY_NAME).click();
   await captureScreen(page, 'supplier-detail-long-names');
 });

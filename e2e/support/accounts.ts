@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+export const LONG_COMPANY_NAME =
+  'Consorzio Artigiano Manutenzioni Idrauliche e Termotecniche dei Fratelli Ferri, Gallo e Conti di San Giovanni Valdarno';
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }

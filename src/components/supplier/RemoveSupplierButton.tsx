@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useRemoveSupplier } from '../../hooks/supplier/useSupplierMutations';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { spacing } from '../../theme';
 import type { SupplierLink } from '../../types/api';
 import { getSupplierLinkName } from '../../utils/suppliers';
 import { RemovalSheet } from '../form/RemovalSheet';
@@ -18,7 +20,14 @@ export function RemoveSupplierButton({ link }: RemoveSupplierButtonProps): React
 
   return (
     <>
-      <Button variant="dangerText" icon="trash-outline" label="Remove supplier" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="dangerText"
+        size="small"
+        style={styles.button}
+        icon="trash-outline"
+        label="Remove supplier"
+        onPress={() => setIsConfirming(true)}
+      />
       <RemovalSheet
         visible={isConfirming}
         title={`Remove ${getSupplierLinkName(link)}?`}
@@ -35,3 +44,7 @@ export function RemoveSupplierButton({ link }: RemoveSupplierButtonProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginVertical: -spacing.md },
+});

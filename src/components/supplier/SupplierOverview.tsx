@@ -7,6 +7,7 @@ import { formatDate } from '../../utils/dates';
 import { getSupplierLinkName } from '../../utils/suppliers';
 import { CallButton } from '../job/CallButton';
 import { Avatar, Card, Divider, IconText, ListRow } from '../ui';
+import { RemoveSupplierButton } from './RemoveSupplierButton';
 import { SupplierLinkTags } from './SupplierLinkTags';
 
 interface SupplierOverviewProps {
@@ -31,6 +32,8 @@ export function SupplierOverview({ link }: SupplierOverviewProps): ReactElement 
         {!isInvited && <IconText icon="mail" text={link.email} />}
         <IconText icon="call" text={link.contactPhone ?? 'No phone number yet'} />
       </View>
+      <Divider />
+      <RemoveSupplierButton link={link} />
     </Card>
   );
 }

@@ -11,6 +11,10 @@ function invalidateBuildingLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.buildings.counts });
 }
 
+function hasValues(building: Building, changes: BuildingChanges): boolean {
+  return (Object.keys(changes) as (keyof BuildingChanges)[]).every((name) => building[name] === changes[name]);
+}
+
 /** Updates the building `buildingId`, or creates a building if it is undefined. */
 export function useSaveBuilding(buildingId: string | undefined): UseMutationResult<Building, Error, BuildingChanges> {
   const queryClient = useQueryClient();
@@ -19,10 +23,14 @@ export function useSaveBuilding(buildingId: string | undefined): UseMutationResu
 
   return useMutation({
     async mutationFn(changes) {
-      const { data } = await (buildingId
-        ? updateBuilding({ path: { buildingId }, body: changes })
-        : createBuilding({ body: { ...changes, id: newBuildingId } }));
-      return data;
+      if (buildingId === undefined) {
+        const { data: building } = await createBuilding({ body: { ...changes, id: newBuildingId } });
+        // A repeated request returns the first attempt's values, which the user may have corrected since.
+        if (hasValues(building, changes)) {
+          return building;
+        }
+      }
+      return (await updateBuilding({ path: { buildingId: buildingId ?? newBuildingId }, body: changes })).data;
     },
     onSuccess(building) {
       queryClient.setQueryData(queryKeys.buildings.detail(building.id), building);

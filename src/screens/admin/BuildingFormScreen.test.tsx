@@ -72,6 +72,25 @@ test('a retry sends the same ID', async () => {
   expect(secondRequest.body.id).toBe(firstRequest.body.id);
 });
 
+test('a correction made after a lost response is saved', async () => {
+  const server = createMemoryServer();
+  server.addRoute('POST', '/buildings', ({ body }) => {
+    if (server.records.buildings.length > 0) {
+      return server.records.buildings[0];
+    }
+    server.records.buildings.push(buildBuilding(body));
+    throw new NetworkError();
+  });
+  await submitBuilding({}, server);
+  await screen.findByText(/can’t be reached/);
+
+  await userEvent.paste(screen.getByLabelText('Street and number'), 'Via Po 30');
+  await userEvent.press(screen.getByRole('button', { name: 'Save building' }));
+
+  await screen.findByRole('button', { name: 'Edit building' });
+  expect(server.records.buildings).toMatchObject([{ street: 'Via Po 30' }]);
+});
+
 test('editing starts from the saved values', async () => {
   const building = buildBuilding();
   const server = createMemoryServer({ buildings: [building] });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { JobHistoryList } from '../../components/job/JobHistoryList';
-import { RemoveSupplierButton } from '../../components/supplier/RemoveSupplierButton';
 import { SupplierOverview } from '../../components/supplier/SupplierOverview';
 import {
   ActionBar,
@@ -55,7 +54,6 @@ export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps
           title="Waiting for them to join"
           message="You can send them jobs once they sign in to Portone with this address and choose Supplier."
         />
-        <RemoveSupplierButton link={link} />
       </ScrollScreen>
     );
   }
@@ -73,7 +71,6 @@ export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps
         filters={{ supplierId }}
         header={<SupplierOverview link={link} />}
         emptyMessage="Jobs that you send to this supplier will appear here."
-        footer={<RemoveSupplierButton link={link} />}
       />
     </Screen>
   );

@@ -7,6 +7,9 @@ import { AppText, Button, FocusedStatusBar, Icon, LogoMark, Notice, type IconNam
 import { useSignIn } from '../../hooks/session/useSignIn';
 import { colors, gradients, radius, spacing } from '../../theme';
 
+const GUTTER = 28;
+const SHORT_WINDOW_HEIGHT = 700;
+
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'flash', text: 'Send and accept urgent jobs' },
   { icon: 'qr-code', text: 'Check in at the building' },
@@ -17,6 +20,8 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { signInWithGoogle, isPending, errorMessage, hasSessionExpired } = useSignIn();
+  const hasNotice = errorMessage !== null || hasSessionExpired;
+  const benefits = hasNotice && height < SHORT_WINDOW_HEIGHT ? [] : BENEFITS;
   // Starts the text below the gradient's first stop, on which white is not legible.
   const topPadding = Math.max(height * 0.47 - 200, insets.top + spacing.xl);
 
@@ -36,7 +41,7 @@ export function SignInScreen(): ReactElement {
           </AppText>
         </View>
         <View style={styles.benefits}>
-          {BENEFITS.map(({ icon, text }) => (
+          {benefits.map(({ icon, text }) => (
             <View key={icon} style={styles.benefit}>
               <Icon name={icon} color="inverse" />
               <AppText color="inverse" style={styles.benefitText}>
@@ -62,8 +67,6 @@ export function SignInScreen(): ReactElement {
     </LinearGradient>
   );
 }
-
-const GUTTER = 28;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },

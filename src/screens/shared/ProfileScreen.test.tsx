@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { addDays } from 'date-fns';
 
 import { buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
+import { useQueueStore } from '../../stores/queue/queueStore';
 import { renderTab } from '../../testing/render';
 
 function renderSupplierProfile(overrides = {}) {
@@ -106,4 +107,34 @@ test('unavailability that has passed is not shown', async () => {
   await renderSupplierProfile({ unavailableUntil: '2020-01-01T08:00:00Z' });
 
   expect(screen.getByText('Available for new jobs')).toBeOnTheScreen();
+});
+
+describe('with two queued items, offline', () => {
+  beforeEach(async () => {
+    const { services } = await renderSupplierProfile();
+    const items = ['first', 'second'].map((id) => ({
+      id,
+      type: 'postUpdate',
+      jobId: 'job-1',
+      targetId: id,
+      update: { status: 'started', note: null, attachments: [] },
+      createdAt: '2027-01-04T09:00:00Z',
+      isAttempted: false,
+      error: null,
+    }));
+    await act(async () => {
+      services.connectivity.setOnline(false);
+      useQueueStore.getStore().setState({ items });
+    });
+  });
+
+  test('the banner counts them', () => {
+    expect(screen.getByText('Offline. 2 items will send when you reconnect.')).toBeOnTheScreen();
+  });
+
+  test('sign-out warns about them', async () => {
+    await pressButton('Sign out');
+
+    expect(screen.getByText('2 items have not been sent')).toBeOnTheScreen();
+  });
 });
