@@ -92,7 +92,7 @@ async def find_recent_scan(context: Context, building_id: UUID) -> Record | None
 async def check_in(context: Context, job: Record) -> UUID:
     duvri_version = await get_current_version(context, job.building_id)
     if duvri_version and not await has_acknowledged(context, job.id, duvri_version.id):
-        raise ConflictError("duvri_not_acknowledged", "Read the DUVRI before you check in")
+        raise ConflictError("duvri_not_acknowledged", "Read the DUVRI first")
     visit_id = uuid4()
     await context.execute(
         insert(VisitModel).values(

@@ -5,17 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { Visit } from '../../types/api';
 import type { CalendarDay } from '../../utils/attendance';
-import { formatDay, formatDuration, formatTime } from '../../utils/dates';
+import { formatDay, formatDuration } from '../../utils/dates';
 import { formatJobTitle } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
-import { formatCheckOut } from '../../utils/visits';
+import { formatVisitTimes } from '../../utils/visits';
 import { AppText, IconText, RowGroup, SectionHeader, Tag, Touchable } from '../ui';
 import { VisitFlags } from '../visit/VisitFlags';
-
-function formatTimeRange(visit: Visit): string {
-  const checkOut = formatCheckOut(visit);
-  return checkOut ? `${formatTime(visit.checkInAt)} – ${checkOut}` : `Since ${formatTime(visit.checkInAt)}`;
-}
 
 interface VisitRowProps {
   visit: Visit;
@@ -42,7 +37,7 @@ function VisitRow({ visit }: VisitRowProps): ReactElement {
           </AppText>
         )}
       </View>
-      <IconText icon="time-outline" color="default" text={formatTimeRange(visit)} />
+      <IconText icon="time-outline" color="default" text={formatVisitTimes(visit)} />
       <VisitFlags visit={visit} />
     </Touchable>
   );

@@ -49,8 +49,8 @@ export function Viewfinder({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={[styles.panel, { paddingTop: insets.top + spacing.sm }]}>
-        <View style={styles.header}>
+      <View style={styles.panel}>
+        <View style={[styles.header, { marginTop: insets.top + spacing.sm }]}>
           <IconButton
             icon="close"
             label="Close"
@@ -68,8 +68,8 @@ export function Viewfinder({
           </View>
         </View>
       </View>
-      <ScanFrame size={Math.floor(Math.min(width * 0.7, height * 0.4))} />
-      <View style={[styles.panel, styles.bottomPanel, { paddingBottom: insets.bottom + spacing.xxl }]}>
+      <ScanFrame size={Math.floor(Math.min(width * 0.7, height * 0.38))} />
+      <View style={[styles.panel, styles.bottomPanel]}>
         <View accessible aria-live="polite" style={styles.instruction}>
           {isRecording && <ActivityIndicator aria-hidden color={colors.textInverse} />}
           <AppText {...TEXT_PROPS} style={styles.instructionText}>
@@ -81,7 +81,7 @@ export function Viewfinder({
           aria-label="Torch"
           aria-checked={isTorchOn}
           onPress={() => setIsTorchOn(!isTorchOn)}
-          style={[styles.torch, isTorchOn && styles.torchOn]}
+          style={[styles.torch, isTorchOn && styles.torchOn, { marginBottom: insets.bottom + spacing.xl }]}
         >
           <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={22} color={torchColor} />
           <AppText {...TEXT_PROPS} variant="bodyStrong" color={torchColor}>
@@ -95,16 +95,17 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.media },
-  panel: { flexGrow: 1, paddingHorizontal: layout.gutter, backgroundColor: colors.scrim },
-  header: { flexDirection: 'row', paddingRight: layout.touchTarget, paddingBottom: spacing.lg },
+  // The panels have no vertical padding, so that they are equally tall and the frame is at the camera's centre.
+  panel: { flex: 1, paddingHorizontal: layout.gutter, backgroundColor: colors.scrim },
+  header: { flexDirection: 'row', paddingRight: layout.touchTarget },
   closeButton: { backgroundColor: colors.highlight },
   titles: { flex: 1, paddingHorizontal: spacing.sm },
-  bottomPanel: { alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg, paddingTop: spacing.xl },
+  bottomPanel: { alignItems: 'center', justifyContent: 'space-between' },
   instruction: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    height: layout.controlHeight + spacing.sm,
+    marginTop: spacing.xl,
     maxWidth: 280,
   },
   instructionText: { flexShrink: 1 },

@@ -63,6 +63,7 @@ export function PagedList<Item>({
   return (
     <FlatList
       ref={ref}
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={index > 0 && { paddingTop: gap }}>{renderItem(item, index)}</View>}

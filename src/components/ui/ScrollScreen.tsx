@@ -22,6 +22,7 @@ export function ScrollContent({ refreshQuery, scrollResetKey, children }: Scroll
   return (
     <ScrollView
       ref={scrollView}
+      tabIndex={0}
       contentContainerStyle={useContentStyle()}
       refreshControl={useRefreshControl(refreshQuery)}
       keyboardShouldPersistTaps="handled"

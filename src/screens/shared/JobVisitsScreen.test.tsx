@@ -1,0 +1,54 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildAdmin,
+  buildJob,
+  buildOpenVisit,
+  buildSupplier,
+  buildVisit,
+  createMemoryServer,
+} from '../../../dev/memoryServer';
+import { renderScreen } from '../../testing/render';
+
+function renderVisits(user, job, visits) {
+  return renderScreen('JobVisits', { jobId: job.id }, { server: createMemoryServer({ user, jobs: [job], visits }) });
+}
+
+describe.each([buildAdmin(), buildSupplier()])('for the $role', (user) => {
+  test('a visit shows both times and its duration', async () => {
+    const job = buildJob();
+
+    await renderVisits(user, job, [buildVisit(job)]);
+
+    expect(await screen.findByLabelText('Check-in: 08:15')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Check-out: 10:41')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Duration: 2 h 26 min')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Auto-closed after 14 h', { autoClosed: true }],
+    ['Closed by cancellation', { closedByCancellation: true }],
+    ['No DUVRI on file', { duvriOnFile: false }],
+  ])('"%s" marks only the visit that has the flag', async (label, flag) => {
+    const job = buildJob();
+
+    await renderVisits(user, job, [buildVisit(job), buildVisit(job, flag)]);
+
+    expect(await screen.findAllByText(label)).toHaveLength(1);
+  });
+});
+
+test('a check-in appears live, with the timer and outside the total', async () => {
+  const job = buildJob();
+  const { server } = await renderVisits(buildAdmin(), job, []);
+  await screen.findByText('No visits recorded');
+  const visit = buildOpenVisit(job);
+
+  server.records.visits.push(visit);
+  Object.assign(job, { onSiteSince: visit.checkInAt, visits: { ...job.visits, count: 1 } });
+  await act(async () => server.emit({ type: 'change', topics: ['job', 'visits'], jobId: job.id }));
+
+  expect(await screen.findByRole('timer')).toHaveTextContent(/On site since.*08:15/);
+  expect(screen.getByLabelText('Duration: On site')).toBeOnTheScreen();
+  expect(screen.queryByText('Time on site')).not.toBeOnTheScreen();
+});
