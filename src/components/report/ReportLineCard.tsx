@@ -56,16 +56,17 @@ export const ReportLineCard = memo(function ReportLineCard({ entry, onEdit }: Re
           <AppText variant="bodyStrong" align="right" tabular {...textProps}>
             {amount}
           </AppText>
+          {isEditable && <Icon name="chevron-forward" size={16} color="secondary" />}
         </View>
-        {isEditable && <Icon name="chevron-forward" size={16} color="secondary" />}
       </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
-  amount: { maxWidth: '60%' },
+  // A long amount moves to its own line instead of squeezing the description.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: '55%' },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   deleted: { textDecorationLine: 'line-through' },
 });

@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useQueueActions } from '../../hooks/queue/useQueueActions';
+import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import type { UpdateEntry } from '../../hooks/update/updateEntries';
 import { spacing } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { PROGRESS_STATUS_LABELS } from '../../utils/progressStatus';
 import { SyncStatus } from '../queue/SyncStatus';
-import { AppText, Button, Card, IconButton, TimelineItem } from '../ui';
+import { AppText, Button, Card, Icon, IconButton, TimelineItem } from '../ui';
 import { PROGRESS_APPEARANCES } from './progressAppearance';
 import { UpdateFiles } from './UpdateFiles';
 
@@ -21,6 +22,7 @@ interface UpdateRowProps {
 export const UpdateRow = memo(function UpdateRow({ entry, isLast, onDelete }: UpdateRowProps): ReactElement {
   const { id, status, note, createdAt, files, sync } = entry;
   const { retryWithoutFile } = useQueueActions();
+  const isSupplier = useCurrentUser().role === 'supplier';
   const { icon, tone } = PROGRESS_APPEARANCES[status];
   const isBeingDeleted = sync?.isDeletion === true && sync.status === 'pending';
   const isDeletable = sync === null || (sync.status === 'pending' && !sync.isDeletion);
@@ -39,9 +41,19 @@ export const UpdateRow = memo(function UpdateRow({ entry, isLast, onDelete }: Up
             >
               {PROGRESS_STATUS_LABELS[status]}
             </AppText>
-            <AppText variant="secondary" tabular>
-              {formatDay(createdAt)}, {formatTime(createdAt)}
-            </AppText>
+            <View style={styles.details}>
+              <AppText variant="secondary" tabular>
+                {formatDay(createdAt)}, {formatTime(createdAt)}
+              </AppText>
+              {isSupplier && sync === null && (
+                <View style={styles.uploaded}>
+                  <Icon name="checkmark-done" size={14} color="success" />
+                  <AppText variant="secondary" color="success">
+                    Uploaded
+                  </AppText>
+                </View>
+              )}
+            </View>
           </View>
           {onDelete && isDeletable && (
             <IconButton
@@ -77,6 +89,8 @@ export const UpdateRow = memo(function UpdateRow({ entry, isLast, onDelete }: Up
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  uploaded: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   deleted: { textDecorationLine: 'line-through' },
   deleteButton: { marginVertical: -spacing.xs, marginRight: -spacing.sm },
 });

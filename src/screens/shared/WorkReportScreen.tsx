@@ -5,9 +5,10 @@ import { JobSectionHeader } from '../../components/job/JobSectionHeader';
 import { PartialListNotice } from '../../components/queue/PartialListNotice';
 import { LINE_LIMIT_MESSAGE, MAX_LINE_COUNT } from '../../components/report/lineForm';
 import { ReportLineCard } from '../../components/report/ReportLineCard';
+import { ReportSkeleton } from '../../components/report/ReportSkeleton';
 import { ReportSummary } from '../../components/report/ReportSummary';
 import { VisitOffers } from '../../components/report/VisitOffers';
-import { ActionBar, Button, DetailSkeleton, EmptyState, PagedList, Screen, SectionHeader } from '../../components/ui';
+import { ActionBar, Button, EmptyState, PagedList, Screen, SectionHeader } from '../../components/ui';
 import { useJobPreview, type JobPreview } from '../../hooks/job/useJob';
 import type { ReportEntry } from '../../hooks/report/reportEntries';
 import { useReport } from '../../hooks/report/useReport';
@@ -103,7 +104,7 @@ export function WorkReportScreen({ navigation, route }: RootStackScreenProps<'Wo
           </>
         )}
         header={listHeader}
-        skeleton={<DetailSkeleton />}
+        skeleton={<ReportSkeleton />}
         empty={<EmptyState icon="list" title="No hours or materials" message={getEmptyMessage(job, canEdit)} />}
       />
     </Screen>

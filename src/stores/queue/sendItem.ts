@@ -87,7 +87,7 @@ async function requestWrite(item: QueueItem, options: RequestOptions): Promise<U
   }
 }
 
-/** Uploads the item's files and requests its write. Resolves to null if the user withdrew it in the meantime. */
+/** Uploads the item's files and requests its write. Resolves to null if it left the queue in the meantime. */
 export async function sendItem(
   queue: Queue,
   item: QueueItem,
@@ -100,6 +100,9 @@ export async function sendItem(
     }
   }
   await changeItem(queue, item.id, (current) => ({ ...current, isAttempted: true }));
+  if (!findItem(queue, item.id)) {
+    return null;
+  }
   try {
     const record = await requestWrite(item, options);
     return { item, record: record?.deletedAt ? null : record };
