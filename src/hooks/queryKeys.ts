@@ -20,10 +20,7 @@ export const queryKeys = {
   },
   updates: (jobId: string) => ['updates', jobId] as const,
   report: (jobId: string) => ['report', jobId] as const,
-  materialSuggestions: {
-    all: ['materialSuggestions'],
-    list: (filters: object) => ['materialSuggestions', filters] as const,
-  },
+  materialSuggestions: ['materialSuggestions'],
   statement: (jobId: string) => ['statement', jobId] as const,
   statementDefaults: (jobId: string) => ['statement', jobId, 'defaults'] as const,
   buildings: {
@@ -65,7 +62,7 @@ export function getTopicQueryKeys(topic: Topic, jobId?: string | null): QueryKey
     case 'updates':
       return [getJobKey(queryKeys.updates)];
     case 'report':
-      return [getJobKey(queryKeys.report), queryKeys.materialSuggestions.all];
+      return [getJobKey(queryKeys.report), queryKeys.materialSuggestions];
     case 'statement':
       return [getJobKey(queryKeys.statement)];
     case 'buildings':

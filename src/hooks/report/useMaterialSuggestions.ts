@@ -8,7 +8,7 @@ import { useQueueItems } from '../queue/useQueue';
 /** Returns the materials that the supplier used before, latest first, including those in the offline queue. */
 export function useMaterialSuggestions(): MaterialSuggestion[] {
   const { data: sentMaterials = [] } = useQuery({
-    queryKey: queryKeys.materialSuggestions.all,
+    queryKey: queryKeys.materialSuggestions,
     queryFn: async ({ signal }) => (await listMaterialSuggestions({ signal })).data.items,
   });
   const queuedMaterials = useQueueItems()
