@@ -13,6 +13,16 @@ from portone.settings import Settings
 Record = Row[*tuple[Any, ...]]
 Parameters = Mapping[str, Any]
 
+SERVER_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation costs more than any of Portone's statements takes to run.
+    "jit": "off",
+    # If a host vanishes in mid-transaction, PostgreSQL releases its row locks within a minute.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+}
+
 
 def build_database_url(database_url: str, driver_name: str) -> URL:
     return make_url(database_url).set(drivername=f"postgresql+{driver_name}")
@@ -27,8 +37,7 @@ def create_engine(database_url: str, **pool_options: object) -> AsyncEngine:
         # asyncpg understands libpq options such as sslmode only inside a DSN.
         "dsn": build_dsn(database_url),
         "timeout": 10,
-        # JIT compilation costs more than any of Portone's statements takes to run.
-        "server_settings": {"timezone": "UTC", "jit": "off"},
+        "server_settings": SERVER_SETTINGS,
     }
     return create_async_engine(
         "postgresql+asyncpg://", connect_args=connect_arguments, hide_parameters=True, **pool_options

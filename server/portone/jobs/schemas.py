@@ -55,8 +55,11 @@ class CancelInput(ApiModel):
 
 
 class ReassignInput(ApiModel):
+    """`expectedStatus` is the status that the administrator saw; a job accepted since then is not taken away."""
+
     id: UUID = Field(default_factory=uuid4)
     supplier_id: UUID
+    expected_status: JobStatus | None = None
 
 
 class JobBuilding(ApiModel):

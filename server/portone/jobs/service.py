@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from portone.accounts.sessions import Context
 from portone.core.database import Record, Transaction
-from portone.core.errors import NotFoundError
+from portone.core.errors import ConflictError, NotFoundError
 from portone.events.publisher import publish_change
 from portone.events.schemas import Topic
 from portone.jobs import messages
@@ -95,6 +95,8 @@ async def reassign_job(context: Context, job_id: UUID, reassignment: ReassignInp
     if existing is not None:
         raise JobIdTakenError
     check_transition(job, JobAction.REASSIGN)
+    if job.status == JobStatus.ACTIVE and reassignment.expected_status not in (None, JobStatus.ACTIVE):
+        raise ConflictError("job_active", f"{messages.get_supplier_label(job)} has just accepted this job.")
 
     supplier_ids = [reassignment.supplier_id, *job.fallback_supplier_ids]
     suppliers = await get_linked_suppliers(context, job.admin_id, supplier_ids)

@@ -33,6 +33,14 @@ async def test_open_job_is_cancelled(admin, supplier, active_job, second_supplie
     assert (job["status"], job["cancelCause"]) == ("cancelled", "reassigned")
 
 
+async def test_job_accepted_since_the_administrator_looked_is_not_taken_away(admin, active_job, second_supplier):
+    body = {"supplierId": second_supplier.id, "expectedStatus": "offered"}
+
+    response = await admin.request_action(active_job, "reassign", **body)
+
+    assert (response.status_code, response.json()["message"]) == (409, "Idraulica Ferri has just accepted this job.")
+
+
 async def test_declined_job_stays_declined(admin, supplier, offered_job, second_supplier):
     await supplier.post_action(offered_job, "decline", reason="Busy")
 
