@@ -19,6 +19,10 @@ export function WorkTypeField({ name, label, wrap }: WorkTypeFieldProps): ReactE
   const [{ value }, { touched, error }, { setValue }] = useField<string>(name);
   const [hasChosenOther, setHasChosenOther] = useState(false);
   const suggestedType = findWorkType(value);
+  // In a scrolling row, the type selected at mount comes first so that it is in view.
+  const [workTypes] = useState(() =>
+    !wrap && suggestedType ? [suggestedType, ...WORK_TYPES.filter((type) => type !== suggestedType)] : WORK_TYPES,
+  );
   const isFreeText = hasChosenOther || (value !== '' && suggestedType === undefined);
 
   function chooseSuggestion(suggestion: string): void {
@@ -38,7 +42,7 @@ export function WorkTypeField({ name, label, wrap }: WorkTypeFieldProps): ReactE
       <SectionHeader title={label} variant="field" />
       <View role="radiogroup" aria-label={label}>
         <ChipRow wrap={wrap}>
-          {WORK_TYPES.map((workType) => (
+          {workTypes.map((workType) => (
             <Chip
               key={workType.label}
               {...workType}
@@ -56,6 +60,7 @@ export function WorkTypeField({ name, label, wrap }: WorkTypeFieldProps): ReactE
           placeholder="e.g. Pest control"
           autoFocus={hasChosenOther}
           onFocus={() => setHasChosenOther(true)}
+          style={styles.freeText}
         />
       ) : (
         <FieldError message={touched ? error : undefined} />
@@ -66,4 +71,5 @@ export function WorkTypeField({ name, label, wrap }: WorkTypeFieldProps): ReactE
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  freeText: { marginTop: spacing.sm },
 });
