@@ -1,18 +1,11 @@
 import { captureScreen, expect, test } from '../support';
 import { fillFields } from '../support/accounts';
 import { getVisibleText, submitSampleStatement } from '../support/jobs';
-import { addLine, createLine, getButton, openSection } from '../support/work';
+import { stallRequests } from '../support/site';
+import { addLine, createLine, createSilentScene, getButton, openSection } from '../support/work';
 
 const LONG_DESCRIPTION =
   'Gruppo di pressurizzazione a due pompe centrifughe multistadio con inverter, collettori inox e quadro elettrico trifase';
-
-// An incoming notification would cover the header.
-const WITHOUT_NOTIFICATIONS = { notificationsEnabled: false };
-
-async function createScene(arrange) {
-  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
-  return arrange.createAcceptedJob({ admin, supplier: await arrange.createSupplier(admin, WITHOUT_NOTIFICATIONS) });
-}
 
 async function createSampleLines(scene) {
   await createLine(scene, { kind: 'labour', hours: 1.75 });
@@ -21,7 +14,7 @@ async function createSampleLines(scene) {
 }
 
 test('report', async ({ arrange, openPhone, clock }) => {
-  const scene = await createScene(arrange);
+  const scene = await createSilentScene(arrange);
   const { page } = await openPhone(scene.supplier);
   await openSection(page, 'Work report');
   await captureScreen(page, 'report-empty');
@@ -43,7 +36,7 @@ test('report', async ({ arrange, openPhone, clock }) => {
 });
 
 test('line forms', async ({ arrange, openPhone }) => {
-  const scene = await createScene(arrange);
+  const scene = await createSilentScene(arrange);
   await createLine(scene, { description: LONG_DESCRIPTION, quantity: 1, unitPriceCents: 348000 });
   await createSampleLines(scene);
   const { page } = await openPhone(scene.supplier);
@@ -74,7 +67,7 @@ test('line forms', async ({ arrange, openPhone }) => {
 });
 
 test('pending and failed lines', async ({ arrange, openPhone }) => {
-  const scene = await createScene(arrange);
+  const scene = await createSilentScene(arrange);
   await createLine(scene, { description: 'Copper elbow 22 mm', quantity: 3, unitPriceCents: 1250 });
   const phone = await openPhone(scene.supplier);
   const { page } = phone;
@@ -95,16 +88,14 @@ test('pending and failed lines', async ({ arrange, openPhone }) => {
 });
 
 test('loading, error and locked', async ({ arrange, openPhone }) => {
-  const scene = await createScene(arrange);
+  const scene = await createSilentScene(arrange);
   await submitSampleStatement(scene);
   const { page } = await openPhone(scene.admin);
-  const requests = [];
-  await page.route('**/report', (route) => void requests.push(route));
+  const failRequests = await stallRequests(page, '**/report');
   await openSection(page, 'Work report');
   await captureScreen(page, 'report-loading');
 
-  await page.route('**/report', (route) => route.abort());
-  await Promise.all(requests.map((route) => route.abort()));
+  failRequests();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'report-error');
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { ReportLine, ReportLineInput, Update, UpdateInput } from '../../src/types/api';
+import type { BuildingInput, ReportLine, ReportLineInput, Update, UpdateInput } from '../../src/types/api';
 import { fillFields } from './accounts';
-import type { JobScene } from './arrange';
+import type { Arranger, JobScene } from './arrange';
 import { getJobCard } from './jobs';
 import { chooseFiles, type SampleFile } from './sampleFiles';
 
@@ -81,4 +81,11 @@ export function createLine({ supplier, job }: JobScene, fields: Partial<ReportLi
 /** Returns the updates that the server holds, newest first. */
 export async function listUpdates({ admin, job }: JobScene): Promise<Update[]> {
   return (await admin.api.get<{ items: Update[] }>(`/jobs/${job.id}/updates`)).items;
+}
+
+/** An accepted job whose users get no notifications, which would cover the header of a screenshot. */
+export async function createSilentScene(arrange: Arranger, fields: Partial<BuildingInput> = {}): Promise<JobScene> {
+  const admin = await arrange.createAdmin({ notificationsEnabled: false });
+  const supplier = await arrange.createSupplier(admin, { notificationsEnabled: false });
+  return arrange.createAcceptedJob({ admin, supplier, building: await arrange.createBuilding(admin, fields) });
 }
