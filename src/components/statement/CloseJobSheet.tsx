@@ -5,7 +5,6 @@ import type { JobPreview } from '../../hooks/job/useJob';
 import { useStatement } from '../../hooks/statement/useStatement';
 import { useApproveStatement } from '../../hooks/statement/useStatementActions';
 import { useFrozenValue } from '../../hooks/useFrozenValue';
-import { getPartyName } from '../../utils/jobs';
 import { ConfirmSheet, type SheetProps } from '../ui';
 import { HoursMismatchNotice } from './HoursMismatchNotice';
 import { TotalCard } from './TotalCard';
@@ -34,8 +33,8 @@ export function CloseJobSheet({ job, visible, onClose }: CloseJobSheetProps): Re
   return (
     <ConfirmSheet
       visible={visible}
-      title="Approve and close this job?"
-      message={`${getPartyName(job.supplier)} will be told. A closed job stays readable, but cannot be reopened.`}
+      title="Close this job?"
+      message="This approves the statement. A closed job cannot be reopened."
       confirmLabel="Approve and close"
       loading={approval.isPending}
       confirmDisabled={approval.error?.isRetryable === false}

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { layout, spacing } from '../../theme';
 import type { ReportLine } from '../../types/api';
-import { BottomSheet, Button, KeyValueRow } from '../ui';
+import { BottomSheet, Button, Divider, KeyValueRow } from '../ui';
 
 const PREVIEW_LINE_COUNT = 6;
 
@@ -51,7 +51,12 @@ export function MaterialRows({ lines, materialsCents }: MaterialRowsProps): Reac
         visible={isSheetVisible}
         title="Materials"
         scrollable={false}
-        footer={subtotal}
+        footer={
+          <>
+            <Divider />
+            {subtotal}
+          </>
+        }
         onClose={() => setIsSheetVisible(false)}
       >
         <FlatList

@@ -16,12 +16,14 @@ export function ReportTotalsCard({ job, totals }: ReportTotalsCardProps): ReactE
   const navigation = useNavigation();
   const { formatHours, formatMoney } = useFormatters();
   const scannedSeconds = job.visits.totalSeconds;
+  const editAction = {
+    label: 'Edit',
+    'aria-label': 'Edit work report',
+    onPress: () => navigation.navigate('WorkReport', { jobId: job.id }),
+  };
   return (
     <Card>
-      <SectionHeader
-        title="From the work report"
-        action={{ label: 'Edit', onPress: () => navigation.navigate('WorkReport', { jobId: job.id }) }}
-      />
+      <SectionHeader title="From the work report" action={editAction} />
       <KeyValueRow
         label="Labour"
         detail={scannedSeconds > 0 ? `${formatDuration(scannedSeconds)} scanned on site` : 'No time scanned on site'}

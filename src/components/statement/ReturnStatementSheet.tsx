@@ -7,7 +7,7 @@ import type { JobSummary } from '../../types/api';
 import { getPartyName } from '../../utils/jobs';
 import { ReasonSheet, type SheetProps } from '../ui';
 
-const PRESET_COMMENTS = ['Check the hours', 'Check the materials', 'Not the agreed rate', 'Work not finished'];
+const PRESET_COMMENTS = ['Check hours', 'Check rate', 'Check materials', 'Work not finished'];
 
 interface ReturnStatementSheetProps extends Omit<SheetProps, 'onHidden'> {
   job: JobSummary;

@@ -65,7 +65,7 @@ export function StatementEditor({
     <ActionBar
       summary={<LiveTotal totalCents={amounts?.totalCents} />}
       hint={blockers[0]?.hint}
-      error={form.errors.total ?? fieldsMessage ?? submission.error?.message}
+      error={form.errors.total ?? fieldsMessage ?? (blockers.length === 0 ? submission.error?.message : null)}
     >
       <Button
         label="Submit statement"
@@ -90,7 +90,6 @@ export function StatementEditor({
       {reviewed && (
         <SubmitStatementSheet
           visible={isSheetVisible}
-          job={job}
           reviewed={reviewed}
           submission={submission}
           onClose={() => setIsSheetVisible(false)}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary, Statement } from '../../types/api';
@@ -48,13 +49,10 @@ export function StatementReview({ job, statement }: StatementReviewProps): React
         <RowGroup>
           <SectionHeader title="Earlier submissions" />
           {earlierSubmissions.map(({ revision, submittedAt, returnComment, totalCents }) => (
-            <KeyValueRow
-              key={revision}
-              label={formatDateTime(submittedAt)}
-              detail={`Returned: ${returnComment}`}
-              value={formatMoney(totalCents)}
-              valueColor="secondary"
-            />
+            <View key={revision}>
+              <KeyValueRow label={formatDateTime(submittedAt)} value={formatMoney(totalCents)} valueColor="secondary" />
+              <AppText variant="secondary">Returned: {returnComment}</AppText>
+            </View>
           ))}
         </RowGroup>
       )}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { StatementMutation } from '../../hooks/statement/useStatementActions';
-import type { Job, StatementInput } from '../../types/api';
-import { getPartyName } from '../../utils/jobs';
+import type { StatementInput } from '../../types/api';
 import { ConfirmSheet, type SheetProps } from '../ui';
 import { TotalCard } from './TotalCard';
 
@@ -14,14 +13,12 @@ export interface ReviewedStatement {
 }
 
 interface SubmitStatementSheetProps extends SheetProps {
-  job: Job;
   reviewed: ReviewedStatement;
   submission: StatementMutation<StatementInput>;
 }
 
 /** Closes after a failure too, since the form behind it shows the error beside the current totals. */
 export function SubmitStatementSheet({
-  job,
   reviewed,
   submission,
   onClose,
@@ -31,7 +28,7 @@ export function SubmitStatementSheet({
     <ConfirmSheet
       {...sheetProps}
       title="Submit the statement?"
-      message={`Submitting locks the work report. You can edit it again only if ${getPartyName(job.admin)} returns the statement.`}
+      message="Submitting locks the work report. You can edit it again only if the administrator returns the statement."
       confirmLabel="Submit and lock report"
       cancelLabel="Keep editing"
       loading={submission.isPending}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { JobStatusTag } from '../../components/job/JobTags';
 import { CloseJobSheet } from '../../components/statement/CloseJobSheet';
 import { ReturnStatementSheet } from '../../components/statement/ReturnStatementSheet';
 import { StatementReview } from '../../components/statement/StatementReview';
-import { ActionBar, Button, DetailHeader, EmptyState, QueryFallback, ScrollScreen } from '../../components/ui';
+import { ActionBar, Button, DetailHeader, EmptyState, QueryFallback, ScrollScreen, Tag } from '../../components/ui';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useStatement } from '../../hooks/statement/useStatement';
@@ -13,10 +14,14 @@ import type { RootStackScreenProps } from '../../navigation/types';
 import { formatJobTitle, getPartyName } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
 
+/** Below this width the full title and the two full button labels do not fit on their lines. */
+const MIN_FULL_LABEL_WIDTH = 375;
+
 export function StatementScreen({ navigation, route }: RootStackScreenProps<'Statement'>): ReactElement {
   const { jobId } = route.params;
   const isAdmin = useCurrentUser().role === 'admin';
   const isOnline = useIsOnline();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const { query: jobQuery, job: preview } = useJobPreview(jobId);
   const job = jobQuery.data;
   const statementQuery = useStatement(jobId, job?.statement !== null);
@@ -25,11 +30,18 @@ export function StatementScreen({ navigation, route }: RootStackScreenProps<'Sta
 
   const header = (
     <DetailHeader
-      title="Final statement"
+      title={isNarrow ? 'Statement' : 'Final statement'}
       subtitle={
         preview && joinParts(formatJobTitle(preview), isAdmin ? getPartyName(preview.supplier) : preview.building.name)
       }
-      right={preview && <JobStatusTag status={preview.status} />}
+      right={
+        preview &&
+        (preview.status === 'active' && preview.returnComment ? (
+          <Tag label="Returned" icon="arrow-undo" tone="warning" />
+        ) : (
+          <JobStatusTag status={preview.status} />
+        ))
+      }
     />
   );
   if (!job || !statement) {
@@ -58,7 +70,13 @@ export function StatementScreen({ navigation, route }: RootStackScreenProps<'Sta
         <Button label="Return" variant="outline" disabled={!isOnline} onPress={() => setOpenSheet('return')} />
       }
     >
-      <Button label="Approve statement" icon="checkmark" disabled={!isOnline} onPress={() => setOpenSheet('approve')} />
+      <Button
+        label={isNarrow ? 'Approve' : 'Approve statement'}
+        aria-label="Approve statement"
+        icon="checkmark"
+        disabled={!isOnline}
+        onPress={() => setOpenSheet('approve')}
+      />
     </ActionBar>
   );
   const editBar = statement.state === 'returned' && job.allowedActions.includes('submit_statement') && (

@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 
+import { JobSectionHeader } from '../../components/job/JobSectionHeader';
 import { StatementEditor } from '../../components/statement/StatementEditor';
-import { DetailHeader, EmptyState, QueryFallback, ScrollScreen } from '../../components/ui';
+import { EmptyState, QueryFallback, ScrollScreen } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
-import { useJobPreview } from '../../hooks/job/useJob';
+import { useJob } from '../../hooks/job/useJob';
 import { useReport } from '../../hooks/report/useReport';
 import { useStatementDefaults } from '../../hooks/statement/useStatement';
 import { useSubmitStatement } from '../../hooks/statement/useStatementActions';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { formatJobTitle } from '../../utils/jobs';
-import { joinParts } from '../../utils/text';
 
 export function StatementFormScreen({ navigation, route }: RootStackScreenProps<'StatementForm'>): ReactElement {
   const { jobId } = route.params;
   const { snackbar } = useServices();
-  const { query: jobQuery, job: preview } = useJobPreview(jobId);
+  const jobQuery = useJob(jobId);
   const report = useReport(jobId);
   const defaultsQuery = useStatementDefaults(jobId);
   const submission = useSubmitStatement(jobId);
   const job = jobQuery.data;
-  const subtitle = preview && joinParts(formatJobTitle(preview), preview.building.name);
-  const header = <DetailHeader title="Final statement" subtitle={subtitle} />;
+  const header = <JobSectionHeader jobId={jobId} title="Final statement" />;
 
   function openStatement(): void {
     navigation.replace('Statement', { jobId });
