@@ -4,6 +4,7 @@ import { getJobCard, getVisibleText } from './support/jobs';
 import {
   addLine,
   COPPER_ELBOWS,
+  createSilentScene,
   expectLoadedPhotos,
   getButton,
   leaveSection,
@@ -102,7 +103,7 @@ test('items of a cancelled job stay visible as Failed while another job’s go t
   openPhone,
   browser,
 }) => {
-  const scene = await arrange.createAcceptedJob();
+  const scene = await createSilentScene(arrange);
   const { admin, supplier } = scene;
   const building = await arrange.createBuilding(admin, { name: 'Casa Navigli' });
   const otherScene = await arrange.createAcceptedJob({ admin, supplier, building });

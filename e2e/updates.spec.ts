@@ -3,6 +3,7 @@ import { fillFields } from './support/accounts';
 import { getVisibleText } from './support/jobs';
 import {
   addPhotos,
+  createSilentScene,
   createUpdate,
   expectLoadedPhotos,
   getButton,
@@ -111,10 +112,9 @@ test('a timeline of 300 updates renders a window of thumbnails and scrolls to it
   openPhone,
   browser,
 }) => {
-  const scene = await arrange.createAcceptedJob({ admin: await arrange.createAdmin({ notificationsEnabled: false }) });
-  const photo = await createPhoto(browser);
+  const scene = await createSilentScene(arrange);
+  const fileKeys = [await arrange.uploadFile(scene.supplier, 'photo', await createPhoto(browser))];
   for (let number = 1; number <= 300; number += 1) {
-    const fileKeys = [await arrange.uploadFile(scene.supplier, 'photo', photo)];
     await createUpdate(scene, { note: `Entry ${number}`, fileKeys });
   }
   const { page } = await openPhone(scene.admin);
@@ -126,7 +126,7 @@ test('a timeline of 300 updates renders a window of thumbnails and scrolls to it
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
     await expect(page.getByText('Entry 1', { exact: true })).toBeInViewport({ timeout: 100 });
-  }).toPass();
+  }).toPass({ intervals: [100] });
 
   expect(await getPhotos(page).count()).toBeLessThan(150);
   expect(new Set(fileUrls.map((url) => new URL(url).search))).toEqual(new Set(['?thumbnail=true']));

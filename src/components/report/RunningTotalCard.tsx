@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 import type { ReportTotals } from '../../types/api';
 import { AppText, GradientCard } from '../ui';
 
-/** A longer amount does not fit a 320-point screen at the figure size. */
-const MAX_FIGURE_LENGTH = 11;
+/** The average width of a character in the `figure` variant. */
+const FIGURE_CHARACTER_WIDTH = 21;
+const HORIZONTAL_SPACING = 2 * (layout.gutter + layout.cardPadding) + spacing.lg;
 
 interface RunningTotalCardProps {
   totals: ReportTotals;
@@ -19,7 +20,8 @@ export function RunningTotalCard({ totals, caption }: RunningTotalCardProps): Re
   const { formatMoney, formatHours } = useFormatters();
   const amount = formatMoney(totals.materialsCents);
   const hours = formatHours(totals.labourHours);
-  const variant = amount.length > MAX_FIGURE_LENGTH ? 'count' : 'figure';
+  const availableWidth = useWindowDimensions().width - HORIZONTAL_SPACING;
+  const variant = (amount + hours).length * FIGURE_CHARACTER_WIDTH > availableWidth ? 'count' : 'figure';
   return (
     <GradientCard>
       <View

@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
 
 import { JobSectionHeader } from '../../components/job/JobSectionHeader';
 import { DeletionSheet } from '../../components/queue/DeletionSheet';
@@ -8,6 +9,7 @@ import { TimelineSkeleton } from '../../components/update/TimelineSkeleton';
 import { UpdateRow } from '../../components/update/UpdateRow';
 import { useJobPreview, type JobPreview } from '../../hooks/job/useJob';
 import { useQueueActions } from '../../hooks/queue/useQueueActions';
+import type { UpdateEntry } from '../../hooks/update/updateEntries';
 import { useHasUpdateDraft } from '../../hooks/update/useUpdateDraft';
 import { useUpdates } from '../../hooks/update/useUpdates';
 import type { RootStackScreenProps } from '../../navigation/types';
@@ -31,6 +33,15 @@ export function UpdatesScreen({ navigation, route }: RootStackScreenProps<'Updat
   const confirmDeletion = useCallback((targetId: string) => setDeletion({ targetId, isConfirming: true }), []);
   const canEdit = job?.allowedActions.includes('edit_updates') ?? false;
 
+  // The composer returns to a list that may be scrolled away from the update just posted.
+  const listRef = useRef<FlatList<UpdateEntry>>(null);
+  const queuedUpdateId = entries[0]?.sync ? entries[0].id : undefined;
+  useEffect(() => {
+    if (queuedUpdateId) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [queuedUpdateId]);
+
   return (
     <Screen
       header={<JobSectionHeader jobId={jobId} title="Updates" />}
@@ -47,6 +58,7 @@ export function UpdatesScreen({ navigation, route }: RootStackScreenProps<'Updat
       }
     >
       <PagedList
+        ref={listRef}
         query={query}
         items={entries}
         gap={0}
