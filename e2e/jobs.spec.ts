@@ -9,9 +9,9 @@ test('acceptance check 2, job offer: the supplier is notified and sees the job u
 }) => {
   const admin = await arrange.createAdmin();
   const supplier = await arrange.createSupplier(admin);
-  const { page } = await openPhone(supplier);
+  const { page, signIn } = await openPhone();
+  await Promise.all([page.waitForResponse('**/me/push-token'), signIn(supplier.email)]);
   await expect(page.getByText('No jobs yet – administrators will assign them here')).toBeVisible();
-  await expect.poll(async () => (await supplier.api.get('/me')).pushToken).not.toBeNull();
 
   await arrange.createOfferedJob({ admin, supplier });
 

@@ -4,9 +4,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { JobScene } from './arrange';
 
-/** The card in a Jobs tab that opens the job at `buildingName`. */
+/** The card in a Jobs tab that opens the job at `buildingName`, not the notification that also names it. */
 export function getJobCard(page: Page, buildingName = 'Condominio Aurora'): Locator {
-  return page.getByRole('button', { name: buildingName });
+  return page.getByRole('button', { name: buildingName }).and(page.locator(':not([aria-label="New notification"] *)'));
 }
 
 /** Text on the screen in front. The screens behind it stay in the document. */

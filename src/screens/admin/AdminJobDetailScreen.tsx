@@ -8,6 +8,7 @@ import { JobStatusTag } from '../../components/job/JobTags';
 import { BackupSuppliersCard, CurrentOfferCard, EarlierOffers } from '../../components/job/OfferTracking';
 import { getAdminNotice } from '../../components/job/statusNotices';
 import { CloseJobSheet } from '../../components/statement/CloseJobSheet';
+import { JobReportRow } from '../../components/statement/JobReportRow';
 import { ActionBar, Button, Card, DetailHeader, IconText, ListRow, Notice, ScrollScreen } from '../../components/ui';
 import { OnSiteCard } from '../../components/visit/OnSiteCard';
 import { useFollowLatestAttempt } from '../../hooks/job/useFollowLatestAttempt';
@@ -79,6 +80,11 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
         {job.adminNotes !== null && <IconText icon="document-text-outline" text={job.adminNotes} />}
       </DamageCard>
       {job.acceptedAt !== null && <JobSectionRows job={job} totals={job} />}
+      {job.acceptedAt === null && job.closedAt !== null && (
+        <Card>
+          <JobReportRow job={job} />
+        </Card>
+      )}
       <Card onPress={() => navigation.navigate('BuildingDetail', { buildingId: job.buildingId })}>
         <ListRow
           icon="business"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
+import { UnsentJobBanner } from '../../components/dispatch/UnsentJobBanner';
 import { AdminJobCard } from '../../components/job/AdminJobCard';
 import { JobsHeader } from '../../components/job/JobsHeader';
 import { SetupChecklist } from '../../components/job/SetupChecklist';
@@ -98,6 +99,7 @@ export function AdminJobsScreen(): ReactElement {
           ))}
         </JobsHeader>
       }
+      banner={<UnsentJobBanner />}
       floatingAction={
         !hasNoJobs &&
         searchText === null && <FloatingButton label="New job" onPress={() => navigation.navigate('NewJob')} />
