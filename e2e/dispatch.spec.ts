@@ -1,6 +1,15 @@
 import { createPhoto, expect, test } from './support';
 import { fillFields, openTab } from './support/accounts';
-import { addBackups, addPhotos, createStudio, DAMAGE, fillJob, getButton, getDamageField } from './support/dispatch';
+import {
+  addBackups,
+  addPhotos,
+  createStudio,
+  DAMAGE,
+  fillJob,
+  getButton,
+  getDamageField,
+  silenceLiveEvents,
+} from './support/dispatch';
 import { getJobCard, getVisibleText } from './support/jobs';
 
 /** Counts in the page itself, so that no tap of the test goes unrecorded. */
@@ -163,6 +172,26 @@ test('reassigning a declined job takes two taps and no typing', async ({ arrange
   ]);
 });
 
+test('reassigning does not cancel an acceptance that the administrator has not seen', async ({
+  arrange,
+  openPhone,
+}) => {
+  const { admin, building, ferri } = await createStudio(arrange, false);
+  const { job } = await arrange.createOfferedJob({ admin, building, supplier: ferri });
+  const phone = await openPhone(admin);
+  const { page } = phone;
+  await silenceLiveEvents(phone);
+  await getJobCard(page).click();
+  await getButton(page, 'Offer to another supplier').click();
+  await expect(getButton(page, 'Send to Termoidraulica Gallo')).toBeVisible();
+  await ferri.api.post(`/jobs/${job.id}/accept`);
+
+  await getButton(page, 'Send to Termoidraulica Gallo').click();
+
+  await expect(page.getByRole('alert')).toContainText('has just accepted this job');
+  expect((await ferri.api.get(`/jobs/${job.id}`)).status).toBe('active');
+});
+
 test('an urgent offer unanswered for ten minutes moves to Needs you, with Call and reassignment', async ({
   arrange,
   clock,
@@ -200,9 +229,7 @@ test('an Accept that arrives after the timeout gets an explanation', async ({ ar
   });
   const phone = await openPhone(ferri);
   const { page } = phone;
-  // A socket that never answers leaves the stale offer on screen.
-  await page.routeWebSocket('**/events', () => undefined);
-  await phone.restart();
+  await silenceLiveEvents(phone);
   await getButton(page, 'View offer').click();
   await expect.poll(async () => (await admin.api.get(`/jobs/${job.id}`)).seenAt).not.toBeNull();
   await clock.advance(5 * 60);

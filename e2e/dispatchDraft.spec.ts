@@ -9,15 +9,15 @@ import {
   fillJob,
   getButton,
   getDamageField,
+  silenceLiveEvents,
 } from './support/dispatch';
 import { getVisibleText } from './support/jobs';
 
 /** Opens the app on a connection where neither live events nor job lookups reveal that a job exists. */
 async function openPhoneWithoutConfirmation(openPhone, admin) {
   const phone = await openPhone(admin);
-  await phone.page.routeWebSocket('**/events', () => undefined);
   await phone.page.route(/\/jobs\/[0-9a-f-]{36}$/, (route) => route.abort());
-  await phone.restart();
+  await silenceLiveEvents(phone);
   return phone;
 }
 

@@ -10,9 +10,8 @@ import {
   getDamageField,
 } from '../support/dispatch';
 import { getJobCard, getVisibleText } from '../support/jobs';
+import { LONG_BUILDING_NAME, stallRequests } from '../support/site';
 
-const LONG_NAME =
-  'Supercondominio Residenza Giardini di Villa Sant’Ambrogio degli Arcimboldi, scale A-B-C-D e autorimesse interrate ovest';
 const LONG_COMPANY =
   'Impresa Termoidraulica Fratelli Castelnuovo-Tedeschi di Gianfrancesco e Pierdomenico Castelnuovo-Tedeschi & C. S.n.c.';
 
@@ -102,6 +101,7 @@ test('new job with a stored draft', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(admin);
   await fillJob(page);
   await getButton(page, 'Close').click();
+  await captureScreen(page, 'new-job-unsent-banner');
   await openTab(page, 'Buildings');
   await page.getByRole('button', { name: 'Palazzo Saffi' }).click();
   await getButton(page, 'New job').click();
@@ -121,9 +121,7 @@ test('new job before its data exists', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(admin);
   await openTab(page, 'Buildings');
   await page.getByRole('button', { name: 'Condominio Aurora' }).click();
-  let failRanking;
-  const failure = new Promise((resolve) => (failRanking = resolve));
-  await page.route('**/suppliers/ranking*', (route) => failure.then(() => route.abort()));
+  const failRanking = await stallRequests(page, '**/suppliers/ranking*');
 
   await getButton(page, 'New job').click();
   await captureAt(page, page.getByRole('progressbar'), 'new-job-loading');
@@ -168,9 +166,12 @@ test('long names', async ({ arrange, openPhone }) => {
   const supplier = await arrange.createSupplier(admin, { company: LONG_COMPANY });
   await arrange.createSupplier(admin, { company: `Nuova ${LONG_COMPANY}`.slice(0, 120), trade: 'Heating' });
   await arrange.createBuilding(admin);
-  await arrange.createBuilding(admin, { name: LONG_NAME, street: 'Viale Papa Giovanni Ventitreesimo 128/bis' });
+  await arrange.createBuilding(admin, {
+    name: LONG_BUILDING_NAME,
+    street: 'Viale Papa Giovanni Ventitreesimo 128/bis',
+  });
   const { page } = await openPhone(admin);
-  await fillJob(page, LONG_NAME);
+  await fillJob(page, LONG_BUILDING_NAME);
   await captureAt(page, page.getByRole('radio', { name: 'Urgent' }), 'new-job-long-names');
   await addBackups(page, ['Nuova Impresa']);
   await captureAt(page, page.getByRole('radio', { name: '5 min' }), 'new-job-long-names-backups');

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Building } from '../../src/types/api';
 import type { Account, Arranger } from './arrange';
+import type { Phone } from './phone';
 import { chooseFiles, type SampleFile } from './sampleFiles';
 
 export const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift pit.';
@@ -74,4 +75,10 @@ export async function dropNextJobResponse(page: Page): Promise<void> {
     },
     { times: 1 },
   );
+}
+
+/** Restarts the app on a socket that never answers, so that its screens go stale. */
+export async function silenceLiveEvents(phone: Phone): Promise<void> {
+  await phone.page.routeWebSocket('**/events', () => undefined);
+  await phone.restart();
 }

@@ -17,6 +17,8 @@ export function BuildingOption({ building, ...cardProps }: BuildingOptionProps):
       {...cardProps}
       title={building.name}
       subtitle={formatShortAddress(building)}
+      // Two buildings may differ only at the end of a long name.
+      maxLineCount={0}
       leading={<Icon name="business" size={24} color="primary" />}
     />
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { JobDraft } from '../../stores/jobDraftStore';
-import { ActionBar, Button, Notice, ScrollScreen, type ButtonAction, type NoticeProps } from '../ui';
+import { ActionBar, Button, DetailHeader, Notice, ScrollScreen, type ButtonAction, type NoticeProps } from '../ui';
 import { DraftSummaryCard } from './DraftSummaryCard';
-import { NewJobHeader } from './NewJobHeader';
 
 interface DraftDecisionProps {
   draft: JobDraft;
@@ -16,7 +15,7 @@ interface DraftDecisionProps {
 export function DraftDecision({ draft, notice, primaryAction, secondaryAction }: DraftDecisionProps): ReactElement {
   return (
     <ScrollScreen
-      header={<NewJobHeader />}
+      header={<DetailHeader title="New job" leftButton="close" />}
       footer={
         <ActionBar summary={<Button {...primaryAction} />}>
           <Button variant="outline" {...secondaryAction} />

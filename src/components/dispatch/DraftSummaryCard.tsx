@@ -6,13 +6,23 @@ import { formatCount, joinParts } from '../../utils/text';
 import { getWorkTypeIcon } from '../../utils/workTypes';
 import { AppText, Card, ListRow } from '../ui';
 
-interface BuildingNameProps {
+interface SummaryRowProps {
+  draft: JobDraft;
+  title: string;
+}
+
+function SummaryRow({ draft: { workType, photos }, title }: SummaryRowProps): ReactElement {
+  const subtitle = joinParts(workType.trim(), photos.length > 0 && formatCount(photos.length, 'photo'));
+  return <ListRow icon={getWorkTypeIcon(workType)} title={title} subtitle={subtitle} />;
+}
+
+interface BuildingSummaryRowProps {
+  draft: JobDraft;
   buildingId: string;
 }
 
-function BuildingName({ buildingId }: BuildingNameProps): ReactElement | null {
-  const { data: building } = useBuilding(buildingId);
-  return building ? <AppText variant="secondaryStrong">{building.name}</AppText> : null;
+function BuildingSummaryRow({ draft, buildingId }: BuildingSummaryRowProps): ReactElement {
+  return <SummaryRow draft={draft} title={useBuilding(buildingId).data?.name ?? 'Your draft'} />;
 }
 
 interface DraftSummaryCardProps {
@@ -20,16 +30,13 @@ interface DraftSummaryCardProps {
 }
 
 export function DraftSummaryCard({ draft }: DraftSummaryCardProps): ReactElement {
-  const photoCount = draft.photos.length;
   return (
     <Card urgent={draft.urgency === 'urgent'}>
-      <ListRow
-        icon={getWorkTypeIcon(draft.workType)}
-        title={draft.workType.trim() || 'New job'}
-        subtitle={joinParts('Your draft', photoCount > 0 && formatCount(photoCount, 'photo'))}
-      >
-        {draft.buildingId !== null && <BuildingName buildingId={draft.buildingId} />}
-      </ListRow>
+      {draft.buildingId === null ? (
+        <SummaryRow draft={draft} title="No building chosen" />
+      ) : (
+        <BuildingSummaryRow draft={draft} buildingId={draft.buildingId} />
+      )}
       <AppText selectable variant="callout">
         {draft.damageDescription.trim() || 'No description yet.'}
       </AppText>

@@ -53,11 +53,11 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
 
   return (
     <FormScreen
-      header={<NewJobHeader onDiscard={savedAt === null ? undefined : discardDraft} isSending={sender.isSending} />}
+      header={<NewJobHeader isSaved={savedAt !== null} isSending={sender.isSending} onDiscard={discardDraft} />}
       footer={
         <SendJobBar
           sender={sender}
-          supplier={selection.supplier}
+          selection={selection}
           photos={draft.photos}
           fieldError={buildingError ?? textError ?? supplierError}
         />

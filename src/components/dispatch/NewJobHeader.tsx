@@ -4,12 +4,12 @@ import { Keyboard } from 'react-native';
 import { ConfirmSheet, DetailHeader, IconButton } from '../ui';
 
 interface NewJobHeaderProps {
-  /** Marks the draft as saved and offers to discard it. */
-  onDiscard?: () => void;
-  isSending?: boolean;
+  isSaved: boolean;
+  isSending: boolean;
+  onDiscard: () => void;
 }
 
-export function NewJobHeader({ onDiscard, isSending = false }: NewJobHeaderProps): ReactElement {
+export function NewJobHeader({ isSaved, isSending, onDiscard }: NewJobHeaderProps): ReactElement {
   const [sheetState, setSheetState] = useState<'closed' | 'open' | 'confirmed'>('closed');
 
   function openSheet(): void {
@@ -21,10 +21,10 @@ export function NewJobHeader({ onDiscard, isSending = false }: NewJobHeaderProps
     <>
       <DetailHeader
         title="New job"
-        subtitle={onDiscard ? 'Draft saved' : 'The supplier is told at once'}
+        subtitle={isSaved ? 'Draft saved' : 'Saved as you type'}
         leftButton="close"
         right={
-          onDiscard && (
+          isSaved && (
             <IconButton
               icon="trash-outline"
               label="Discard draft"

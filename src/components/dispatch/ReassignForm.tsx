@@ -7,7 +7,18 @@ import type { Job, RankedSupplier } from '../../types/api';
 import { getPartyName } from '../../utils/jobs';
 import { findLastAttempt, sortUntriedFirst } from '../../utils/supplierChoice';
 import { getWorkTypeIcon } from '../../utils/workTypes';
-import { ActionBar, Button, Card, ConfirmSheet, ListRow, Notice, PagedList, Screen, SearchField } from '../ui';
+import {
+  ActionBar,
+  Button,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  PagedList,
+  Screen,
+  SearchField,
+  SectionHeader,
+} from '../ui';
 import { getAttemptTag } from './attemptTags';
 import { NoSupplierState } from './SetupRemedy';
 import { SupplierOption } from './SupplierOption';
@@ -98,6 +109,7 @@ export function ReassignForm({ job, header, isSending, error, onSend }: Reassign
                 action={{ label: 'Add supplier', icon: 'add', onPress: () => navigation.navigate('SupplierForm') }}
               />
             )}
+            <SectionHeader title="Offer it to" variant="field" />
             {(ranking?.length ?? 0) >= MIN_SEARCHABLE_COUNT && (
               <SearchField label="Search suppliers" value={searchText} onChangeText={setSearchText} />
             )}

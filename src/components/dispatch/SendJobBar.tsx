@@ -3,21 +3,23 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { JobSender } from '../../hooks/dispatch/useSendJob';
-import type { RankedSupplier } from '../../types/api';
+import type { SupplierSelection } from '../../hooks/dispatch/useSupplierSelection';
 import type { LocalPhoto } from '../../types/photo';
 import { getPartyName } from '../../utils/jobs';
 import { ActionBar, Button } from '../ui';
+import { TradeMismatchNote } from './TradeMismatchNote';
 
 interface SendJobBarProps {
   sender: JobSender;
-  supplier: RankedSupplier | undefined;
+  selection: SupplierSelection;
   photos: LocalPhoto[];
   /** The first field error, which may be scrolled out of view. */
   fieldError: string | undefined;
 }
 
-export function SendJobBar({ sender, supplier, photos, fieldError }: SendJobBarProps): ReactElement {
+export function SendJobBar({ sender, selection, photos, fieldError }: SendJobBarProps): ReactElement {
   const { submitForm } = useFormikContext();
+  const { supplier, criteria, isRankingCurrent } = selection;
   const { isSending, upload, error, stopUpload } = sender;
   const uploadNumber = isSending ? photos.findIndex((photo) => photo.fileKey === upload?.fileKey) + 1 : 0;
   const sendLabel = supplier ? `Send to ${getPartyName(supplier)}` : 'Send job';
@@ -30,6 +32,7 @@ export function SendJobBar({ sender, supplier, photos, fieldError }: SendJobBarP
   return (
     <ActionBar
       error={fieldError ?? (error && `${error.message} Your draft is saved.`)}
+      summary={supplier && isRankingCurrent && <TradeMismatchNote supplier={supplier} workType={criteria.workType} />}
       secondary={uploadNumber > 0 && <Button label="Stop" variant="outline" onPress={stopUpload} />}
     >
       <Button

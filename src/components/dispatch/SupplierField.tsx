@@ -9,7 +9,6 @@ import { FieldGroup } from './FieldGroup';
 import { OptionsFallback } from './OptionsFallback';
 import { SupplierOption } from './SupplierOption';
 import { SupplierPicker } from './SupplierPicker';
-import { TradeMismatchNote } from './TradeMismatchNote';
 
 interface SupplierFieldProps {
   selection: SupplierSelection;
@@ -18,7 +17,7 @@ interface SupplierFieldProps {
 }
 
 export function SupplierField({ selection, error, onSelect }: SupplierFieldProps): ReactElement {
-  const { criteria, query, ranking, supplier, isRankingCurrent, isSupplierRemoved } = selection;
+  const { criteria, query, ranking, supplier, isSupplierRemoved } = selection;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const shortlist = getShortlist(ranking ?? [], supplier);
   const hasMoreSuppliers = (ranking?.length ?? 0) > shortlist.length;
@@ -54,7 +53,6 @@ export function SupplierField({ selection, error, onSelect }: SupplierFieldProps
         <Notice tone="warning" message="The supplier of this draft is no longer in your list. Choose another." />
       )}
       {ranking === undefined ? <OptionsFallback query={query} subject="suppliers" /> : shortlist.map(renderOption)}
-      {supplier && isRankingCurrent && <TradeMismatchNote supplier={supplier} workType={criteria.workType} />}
       <SupplierPicker
         title="Choose a supplier"
         visible={isPickerVisible}

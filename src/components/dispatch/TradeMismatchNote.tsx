@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { RankedSupplier } from '../../types/api';
-import { getPartyName } from '../../utils/jobs';
 import { IconText } from '../ui';
 
 interface TradeMismatchNoteProps {
@@ -15,7 +14,8 @@ export function TradeMismatchNote({ supplier, workType }: TradeMismatchNoteProps
     <IconText
       icon="information-circle"
       color="warning"
-      text={`${getPartyName(supplier)} is listed for ${supplier.trade}, not ${workType}.`}
+      numberOfLines={2}
+      text={`This supplier is listed for ${supplier.trade}, not ${workType}.`}
     />
   );
 }

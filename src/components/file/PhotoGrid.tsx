@@ -95,10 +95,11 @@ const styles = StyleSheet.create({
     backgroundColor: tones.danger.foreground,
   },
   progress: { position: 'absolute', right: spacing.md, bottom: spacing.md, left: spacing.md },
+  // The overhang keeps the target clear of the thumbnail's centre on a narrow phone.
   removeTarget: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -spacing.sm,
+    right: -spacing.sm,
     width: layout.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,6 +14,8 @@ interface SelectableCardProps {
   trailing?: ReactNode;
   /** Shown under the subtitle, for example tags. */
   children?: ReactNode;
+  /** As in ListRow. */
+  maxLineCount?: number;
   /** When omitted, the card is a plain button. */
   selected?: boolean;
   /** Makes the card a checkbox instead of a radio button. */

@@ -2,10 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { reassignJob } from '../../services/api/generated';
+import type { ReassignInput } from '../../types/api';
 import { useJobMutation, type JobMutation } from '../job/useJobActions';
 
-/** Takes the supplier's ID and resolves to the new job. Retries share one job ID, so they create one offer. */
-export function useReassignJob(jobId: string): JobMutation<string> {
+/** Resolves to the new job. Retries share one job ID, so they create one offer. */
+export function useReassignJob(jobId: string): JobMutation<Omit<ReassignInput, 'id'>> {
   const [newJobId] = useState(randomUUID);
-  return useJobMutation(jobId, (supplierId) => reassignJob({ path: { jobId }, body: { id: newJobId, supplierId } }));
+  return useJobMutation(jobId, (input) => reassignJob({ path: { jobId }, body: { ...input, id: newJobId } }));
 }

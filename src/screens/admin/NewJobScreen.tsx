@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { DraftDecision } from '../../components/dispatch/DraftDecision';
 import { jobTextSchema } from '../../components/dispatch/jobForm';
 import { NewJobForm } from '../../components/dispatch/NewJobForm';
-import { NewJobHeader } from '../../components/dispatch/NewJobHeader';
 import { NoBuildingState, NoSupplierState } from '../../components/dispatch/SetupRemedy';
-import { ScrollScreen } from '../../components/ui';
+import { DetailHeader, ScrollScreen } from '../../components/ui';
 import { useBuildingList } from '../../hooks/building/useBuildings';
 import { useJobDraft, type JobDraftController } from '../../hooks/dispatch/useJobDraft';
 import { useSendJob } from '../../hooks/dispatch/useSendJob';
@@ -74,7 +73,7 @@ function DraftEditor({ controller, presets }: DraftEditorProps): ReactElement {
           message: `It was not started for this ${presets.buildingId ? 'building' : 'supplier'}.`,
         }}
         primaryAction={{ label: 'Continue draft', onPress: () => setHasConflict(false) }}
-        secondaryAction={{ label: 'Discard it and start anew', onPress: discardDraft }}
+        secondaryAction={{ label: 'Discard it and start again', onPress: discardDraft }}
       />
     );
   }
@@ -82,7 +81,9 @@ function DraftEditor({ controller, presets }: DraftEditorProps): ReactElement {
   const hasNoBuilding = buildings.query.data !== undefined && buildings.items.length === 0;
   if (hasNoBuilding || selection.ranking?.length === 0) {
     return (
-      <ScrollScreen header={<NewJobHeader />}>{hasNoBuilding ? <NoBuildingState /> : <NoSupplierState />}</ScrollScreen>
+      <ScrollScreen header={<DetailHeader title="New job" leftButton="close" />}>
+        {hasNoBuilding ? <NoBuildingState /> : <NoSupplierState />}
+      </ScrollScreen>
     );
   }
 

@@ -47,7 +47,9 @@ export function ReassignJobScreen({ navigation, route }: RootStackScreenProps<'R
         header={header}
         isSending={isSending}
         error={reassignment.error?.message}
-        onSend={(supplierId) => reassignment.mutate(supplierId, { onSuccess: showNewOffer })}
+        onSend={(supplierId) =>
+          reassignment.mutate({ supplierId, expectedStatus: job.status }, { onSuccess: showNewOffer })
+        }
       />
     );
   }
