@@ -15,6 +15,7 @@ import {
   shareFile,
 } from './support/site';
 
+const VISIT_SECONDS = 2 * 3600 + 26 * 60;
 const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone: 'Europe/Rome' });
 
 function formatTime(time: string | null | undefined) {
@@ -76,7 +77,7 @@ test('acceptance check 6: check in and out, with the QR code that the app drew',
   await expect(getHeading(page, 'Checked in')).toBeVisible();
   await expect(page.getByRole('timer')).toContainText('On site since');
   const [openVisit] = await listVisits(scene);
-  await clock.advance(2 * 3600 + 26 * 60);
+  await clock.advance(VISIT_SECONDS);
   await getButton(page, 'Scan to check out').click();
   await expect(getHeading(page, 'Checked out')).toBeVisible();
   await expect(getButton(page, 'Scan to check in')).toBeVisible();
@@ -84,6 +85,7 @@ test('acceptance check 6: check in and out, with the QR code that the app drew',
   const [visit] = await listVisits(scene);
   const [checkIn, checkOut] = [formatTime(openVisit?.checkInAt), formatTime(visit?.checkOutAt)];
   const duration = `2 h ${Math.round((Date.parse(`${visit?.checkOutAt}`) - Date.parse(`${visit?.checkInAt}`)) / 60_000) - 120} min`;
+  expect(visit?.durationSeconds).toBeGreaterThanOrEqual(VISIT_SECONDS);
   await getButton(page, /^Back$/).click();
   await openTab(page, 'Attendance');
   await expect(getVisibleText(page, '1 visit on 1 day')).toBeVisible();

@@ -89,3 +89,15 @@ test('no visits', async ({ arrange, openPhone }) => {
   await expect(getVisibleText(page, 'You are offline')).toBeVisible();
   await captureScreen(page, 'attendance-offline');
 });
+
+test('visits that do not load', async ({ arrange, openPhone }) => {
+  const { admin } = await arrange.createAcceptedJob();
+  const { page } = await openPhone(admin);
+  const failRequests = await stallRequests(page, '**/visits*');
+  await openJob(page);
+  await getButton(page, /^Visits/).click();
+  await captureScreen(page, 'visits-loading');
+  failRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'visits-error');
+});

@@ -120,3 +120,21 @@ test('scanner without camera permission', async ({ arrange, openPhone }) => {
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'scanner-camera-denied');
 });
+
+test('scanner with a busy camera and then a cancelled job', async ({ arrange, openPhone }) => {
+  const { admin, supplier, job } = await arrange.createAcceptedJob();
+  const { page } = await openPhone(supplier);
+  await page.evaluate(() => {
+    // The permission request, `{ video: true }`, succeeds. The preview's request fails.
+    navigator.mediaDevices.getUserMedia = async (constraints) =>
+      constraints?.video === true ? new MediaStream() : Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+  await openJob(page);
+  await openScanner(page);
+  await expect(getHeading(page, 'The camera did not start')).toBeVisible();
+  await captureScreen(page, 'scanner-camera-error');
+
+  await admin.api.post(`/jobs/${job.id}/cancel`);
+  await expect(getHeading(page, 'This job is not active')).toBeVisible();
+  await captureScreen(page, 'scanner-inactive-job');
+});

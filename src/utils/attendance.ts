@@ -18,9 +18,10 @@ export interface CalendarDay {
 /** Returns every day of the month of `attendance` in order, including the days without a visit. */
 export function buildCalendarDays({ month, items, days }: Attendance): CalendarDay[] {
   const start = parseISO(month);
+  const checkInDates = items.map((visit) => formatIsoDay(visit.checkInAt));
   return eachDayOfInterval({ start, end: endOfMonth(start) }).map((day) => {
     const date = formatIsoDay(day);
-    const visits = items.filter((visit) => formatIsoDay(visit.checkInAt) === date);
+    const visits = items.filter((_, index) => checkInDates[index] === date);
     return {
       date,
       visits,

@@ -52,10 +52,10 @@ export function QrCodeView({ building }: QrCodeViewProps): ReactElement {
     >
       <Card>
         <View style={styles.sheet}>
-          <AppText variant="title" align="center">
+          <AppText variant="title" align="center" numberOfLines={2}>
             {building.name}
           </AppText>
-          <AppText variant="secondary" align="center">
+          <AppText variant="secondary" align="center" numberOfLines={2}>
             {formatFullAddress(building)}
           </AppText>
           <BuildingQrCode building={building} size={codeSize} svgRef={setSvg} />

@@ -44,7 +44,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
                 ? {
                     label: 'Open the scanner',
                     icon: 'qr-code',
-                    onPress: () => navigation.navigate('Scanner', { jobId }),
+                    onPress: () => navigation.replace('Scanner', { jobId }),
                   }
                 : undefined
             }
