@@ -8,6 +8,7 @@ import {
   openBuildingSection,
   openJob,
   shareFile,
+  stallRequests,
 } from '../support/site';
 
 const A4_VIEWPORT = { width: 794, height: 1123 };
@@ -111,4 +112,16 @@ test('DUVRI viewer with a poor connection', async ({ arrange, browser, openPhone
   await expect(page.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible();
   await phone.goOffline();
   await captureScreen(page, 'duvri-viewer-offline');
+});
+
+test('DUVRI history that does not load', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin();
+  await arrange.createBuilding(admin);
+  const { page } = await openPhone(admin);
+  const failRequests = await stallRequests(page, '**/duvri-versions*');
+  await openBuildingSection(page, 'DUVRI');
+  await captureScreen(page, 'duvri-loading');
+  failRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'duvri-error');
 });
