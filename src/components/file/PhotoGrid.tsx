@@ -45,7 +45,6 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement | 
             <PhotoImage photo={photo} size="thumbnail" />
             {photo.hasFailed && (
               <View style={styles.failure}>
-                <Icon name="alert-circle" size={14} color="inverse" />
                 <AppText variant="tag" color="inverse" numberOfLines={1}>
                   Not sent
                 </AppText>
@@ -87,10 +86,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
     paddingVertical: spacing.xs,
     backgroundColor: tones.danger.foreground,
   },

@@ -15,11 +15,13 @@ export type ArrivalSelection = number | null | undefined;
 interface ArrivalPickerProps {
   value: ArrivalSelection;
   onChange: (value: ArrivalSelection) => void;
+  /** Set to false to keep one line that scrolls sideways. */
+  wrap?: boolean;
 }
 
-export function ArrivalPicker({ value, onChange }: ArrivalPickerProps): ReactElement {
+export function ArrivalPicker({ value, onChange, wrap = true }: ArrivalPickerProps): ReactElement {
   return (
-    <ChipRow wrap>
+    <ChipRow wrap={wrap}>
       {ARRIVAL_OPTIONS.map(({ label, minutes }) => (
         <Chip
           key={label}

@@ -4,7 +4,7 @@ import type { JobPreview } from '../../hooks/job/useJob';
 import { useNow } from '../../hooks/useNow';
 import { getPartyName } from '../../utils/jobs';
 import { formatCount, joinParts } from '../../utils/text';
-import { AppText, Avatar, Card, ListRow, RowGroup, SectionHeader, StepList } from '../ui';
+import { AppText, Avatar, Card, IconText, ListRow, RowGroup, SectionHeader, StepList } from '../ui';
 import { CallButton } from './CallButton';
 import { getAttemptSteps, getJobSteps } from './offerSteps';
 
@@ -24,6 +24,9 @@ export function CurrentOfferCard({ job }: OfferTrackingProps): ReactElement {
         subtitle={joinParts(supplier.company && supplier.displayName, job.workType)}
         trailing={<CallButton party={supplier} />}
       />
+      {job.status === 'offered' && supplier.phone === null && (
+        <IconText icon="call-outline" text="No phone number to call. Add one in the Suppliers tab." />
+      )}
       <StepList steps={getJobSteps(job, now)} />
     </RowGroup>
   );

@@ -42,6 +42,12 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
   const offerBar = canAccept && (
     <ActionBar
       error={acceptJob.error?.message}
+      summary={
+        <>
+          <SectionHeader title="I can be there in (optional)" variant="field" />
+          <ArrivalPicker value={arrivalMinutes} onChange={setArrivalMinutes} wrap={false} />
+        </>
+      }
       secondary={
         <Button
           label="Decline"
@@ -70,12 +76,6 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
     >
       <JobDetailError query={query} />
       <SupplierJobContent job={job} />
-      {canAccept && (
-        <>
-          <SectionHeader title="I can be there in (optional)" variant="field" />
-          <ArrivalPicker value={arrivalMinutes} onChange={setArrivalMinutes} />
-        </>
-      )}
       <DeclineSheet jobId={jobId} visible={isDeclineSheetVisible} onClose={() => setIsDeclineSheetVisible(false)} />
     </ScrollScreen>
   );
