@@ -45,7 +45,7 @@ def prepare_storage(cleanup: ExitStack, is_scratch: bool) -> tuple[str, Path]:
 def serve_api_and_worker(database_url: str, data_directory: Path) -> None:
     host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
     public_url = os.environ.get("PUBLIC_URL", f"http://{host}:{port}")
-    clock = OffsetClock(data_directory / "clock-offset")
+    clock = OffsetClock(data_directory)
     app = create_app(
         create_settings(database_url, data_directory, public_url), create_services(database_url, data_directory, clock)
     )

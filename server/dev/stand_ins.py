@@ -42,9 +42,9 @@ class DirectoryMailSender:
 class OffsetClock:
     """The system time plus an offset. The offset is kept in a file, so the API and the worker share it."""
 
-    def __init__(self, path: Path) -> None:
-        self._path = path
-        if not path.exists():
+    def __init__(self, data_directory: Path) -> None:
+        self._path = data_directory / "clock-offset"
+        if not self._path.exists():
             self._write_offset(timedelta())
 
     def get_time(self) -> datetime:

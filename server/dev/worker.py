@@ -32,7 +32,7 @@ def main() -> None:
     configure_logging(logging.WARNING)
     run_worker(
         create_settings(database_url, data_directory, os.environ["PUBLIC_URL"]),
-        create_services(database_url, data_directory, OffsetClock(data_directory / "clock-offset")),
+        create_services(database_url, data_directory, OffsetClock(data_directory)),
     )
 
 

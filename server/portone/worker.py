@@ -13,9 +13,9 @@ from celery.beat import Scheduler
 from celery.beat import Service as BeatService
 from celery.worker import WorkController
 
-from portone.accounts.sessions import delete_expired_sessions
+from portone.accounts.tasks import purge_sessions
 from portone.core.database import create_pooled_engine
-from portone.core.error_handlers import log_failure
+from portone.core.failures import log_failure
 from portone.core.runtime import Runtime
 from portone.files.tasks import delete_unattached_files
 from portone.jobs.tasks import process_due_offers
@@ -29,12 +29,6 @@ Sweep = Callable[[Runtime], Awaitable[None]]
 TASK_EXPIRY_SECONDS = 30
 SWEEP_TIMEOUT_SECONDS = 120
 BROKER_POLLING_INTERVAL_SECONDS = 0.1
-
-
-async def purge_sessions(runtime: Runtime) -> None:
-    async with runtime.begin_transaction() as transaction:
-        await delete_expired_sessions(transaction)
-
 
 INTERVAL_SECONDS_BY_SWEEP: dict[Sweep, float] = {
     send_due_pushes: 0.5,

@@ -1,5 +1,6 @@
 """Each test process has its own database. A test gets new users and an empty outbox, and its clock stands still."""
 
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -17,8 +18,9 @@ from portone.files.storage import DirectoryFileStorage
 from portone.migrate import upgrade_database
 from portone.services import Services
 from tests.support.inbox import Inbox, get_push_token
+from tests.support.profiles import ADMIN_PROFILE, SUPPLIER_PROFILE
 from tests.support.recorders import RecordingMailSender, RecordingPushSender
-from tests.support.sockets import serve_app
+from tests.support.sockets import connect_events, receive_event, serve_app
 
 # Sunday, 22:00 in Rome.
 START_TIME = datetime(2027, 1, 10, 21, 0, tzinfo=UTC)
@@ -115,6 +117,17 @@ async def server_address(runtime):
 
 
 @pytest.fixture
+def open_socket(server_address):
+    @asynccontextmanager
+    async def open_socket(user):
+        async with connect_events(server_address, user.token) as socket:
+            await receive_event(socket, "ready")
+            yield socket
+
+    return open_socket
+
+
+@pytest.fixture
 def create_user(client):
     async def create_user(email=None, **profile):
         email = email or f"{uuid4().hex}@example.com"
@@ -125,14 +138,12 @@ def create_user(client):
 
 @pytest.fixture
 def create_admin(create_user):
-    defaults = {"role": "admin", "displayName": "Giulia Bianchi", "company": "Studio Bianchi"}
-    return lambda **fields: create_user(**{**defaults, **fields})
+    return lambda **fields: create_user(**{**ADMIN_PROFILE, **fields})
 
 
 @pytest.fixture
 def create_supplier(create_user):
-    defaults = {"role": "supplier", "displayName": "Marco Ferri", "company": "Idraulica Ferri", "trade": "Plumbing"}
-    return lambda **fields: create_user(**{**defaults, **fields})
+    return lambda **fields: create_user(**{**SUPPLIER_PROFILE, **fields})
 
 
 @pytest.fixture

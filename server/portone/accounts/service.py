@@ -14,8 +14,10 @@ from portone.core.database import Transaction
 from portone.core.errors import ConflictError, InvalidInputError
 from portone.core.schemas import MAX_NAME_LENGTH
 from portone.events.publisher import publish_sign_out
+from portone.events.schemas import Topic
 from portone.jobs.snapshots import refresh_user_snapshots
-from portone.suppliers.invitations import accept_invitations, publish_supplier_change
+from portone.suppliers.events import CONTACT_TOPICS, publish_to_linked_users
+from portone.suppliers.invitations import accept_invitations
 
 
 async def sign_in(transaction: Transaction, identity: Identity, secret: SecretStr) -> SignInResult:
@@ -70,12 +72,21 @@ async def update_profile(context: Context, profile: ProfileInput) -> User:
         raise InvalidInputError("invalid_input", "Choose your trade.", field="trade")
 
     await context.execute(update(UserModel).where(UserModel.id == user.id).values(changes))
-    if (user.display_name, user.company) != (previous.display_name, previous.company):
-        await refresh_user_snapshots(context, user)
+    await propagate_profile_change(context, previous, user)
     if user.role == Role.SUPPLIER:
         await accept_invitations(context, user.id, user.email)
-        await publish_supplier_change(context, user.id)
     return user
+
+
+async def propagate_profile_change(transaction: Transaction, previous: User, user: User) -> None:
+    """Bring the open jobs and the linked users' screens up to date with the fields that they show."""
+    is_renamed = (user.display_name, user.company) != (previous.display_name, previous.company)
+    if is_renamed:
+        await refresh_user_snapshots(transaction, user)
+    if user.phone != previous.phone:
+        await publish_to_linked_users(transaction, user.id, CONTACT_TOPICS)
+    elif is_renamed or user.unavailable_until != previous.unavailable_until:
+        await publish_to_linked_users(transaction, user.id, [Topic.SUPPLIERS])
 
 
 async def set_push_token(context: Context, push_token: str | None) -> None:

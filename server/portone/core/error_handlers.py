@@ -1,22 +1,14 @@
 """Maps every failure to a status code and an `ErrorBody`."""
 
-import asyncpg
-import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from portone.core.errors import DomainError
+from portone.core.failures import is_transient, log_failure
 from portone.core.schemas import ErrorBody
 from portone.core.validation_messages import build_validation_error_body
-
-logger = structlog.get_logger()
-
-# SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 NOT_FOUND = ErrorBody(code="not_found", message="This page is not available.")
 BAD_REQUEST = ErrorBody(code="bad_request", message="The request could not be read.")
@@ -30,26 +22,6 @@ def build_error_response(status_code: int, body: ErrorBody) -> JSONResponse:
 
 def build_too_large_response(message: str) -> JSONResponse:
     return build_error_response(413, ErrorBody(code="too_large", message=message))
-
-
-def is_transient(error: Exception) -> bool:
-    """Return whether `error` is an overload or a lost database connection, which a retry can overcome."""
-    if isinstance(error, DBAPIError):
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
-    if isinstance(error, asyncpg.PostgresError):
-        return error.sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
-    if isinstance(error, OSError):
-        # An error that names a file comes from the storage, not from a socket.
-        return error.filename is None
-    return isinstance(error, PoolTimeoutError | asyncpg.InterfaceError | asyncpg.InternalClientError)
-
-
-def log_failure(event: str, error: Exception) -> None:
-    if is_transient(error):
-        logger.warning(event, error_type=type(error).__name__)
-    else:
-        logger.error(event, exc_info=error)
 
 
 def handle_unexpected_error(error: Exception) -> JSONResponse:

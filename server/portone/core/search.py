@@ -4,11 +4,15 @@ import re
 from typing import Annotated
 
 from fastapi import Query
+from pydantic import StringConstraints
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, select
+
+from portone.core.schemas import MAX_NAME_LENGTH
 
 MAX_WORD_COUNT = 8
 
-SearchQuery = Annotated[str, Query(max_length=120, pattern=r"^[^\x00]*$")]
+QueryText = Annotated[str, StringConstraints(max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00]*$")]
+SearchQuery = Annotated[QueryText, Query()]
 
 
 def build_folded_sql(*column_expressions: str) -> str:

@@ -2,9 +2,9 @@ import asyncio
 from contextlib import suppress
 
 import asyncpg
-from sqlalchemy import make_url
 
-from portone.core.error_handlers import log_failure
+from portone.core.database import build_dsn
+from portone.core.failures import log_failure
 from portone.events.hub import EventHub
 from portone.events.publisher import CHANNEL
 
@@ -15,7 +15,7 @@ TIMEOUT_SECONDS = 10
 
 async def listen_forever(database_url: str, hub: EventHub) -> None:
     """Feed `hub` from PostgreSQL's LISTEN, reconnecting whenever the connection is lost."""
-    dsn = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    dsn = build_dsn(database_url)
     while True:
         try:
             await listen_until_disconnected(dsn, hub)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from portone.accounts.sessions import Caller, InvalidSessionError, authenticate_session, decode_session_token
-from portone.core.error_handlers import log_failure
+from portone.core.failures import log_failure
 from portone.core.runtime import Runtime, RuntimeDependency
 from portone.events.hub import READY_MESSAGE, EventHub, MessageQueue
 from portone.events.schemas import AuthenticationMessage, PingEvent

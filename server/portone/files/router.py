@@ -15,14 +15,13 @@ from portone.core.path_parameters import FileKey
 from portone.core.runtime import RuntimeDependency
 from portone.files import downloads, uploads
 from portone.files.models import FileKind
-from portone.files.schemas import Attachment, UploadForm
+from portone.files.schemas import BINARY_SCHEMA, Attachment, UploadForm
 from portone.files.storage import get_storage_name
 
 UPLOAD_REQUEST_BODY = {
     "required": True,
     "content": {"multipart/form-data": {"schema": {"$ref": "#/components/schemas/UploadForm"}}},
 }
-BINARY_SCHEMA = {"schema": {"type": "string", "format": "binary"}}
 
 router = APIRouter(tags=["files"])
 
@@ -49,7 +48,7 @@ def parse_upload_form(form_data: FormData) -> UploadForm:
 @router.get(
     "/files/{fileKey}",
     response_class=StreamingResponse,
-    responses={200: {"content": {"image/jpeg": BINARY_SCHEMA, "application/pdf": BINARY_SCHEMA}}},
+    responses={200: {"content": {mime: {"schema": BINARY_SCHEMA} for mime in ("image/jpeg", "application/pdf")}}},
 )
 async def download_file(
     runtime: RuntimeDependency, context: MemberContext, file_key: FileKey, thumbnail: bool = False
@@ -61,7 +60,8 @@ async def download_file(
     headers = {
         "Content-Length": str(content.seek(0, os.SEEK_END)),
         "Content-Disposition": f"inline; filename*=UTF-8''{quote(file.file_name, safe='')}",
-        "Cache-Control": "private, max-age=31536000, immutable",
+        # iOS writes a cacheable PDF to a disk cache that outlives sign-out. The app clears its image cache itself.
+        "Cache-Control": "private, max-age=31536000, immutable" if file.kind == FileKind.PHOTO else "no-store",
         "Vary": "Authorization",
         "X-Content-Type-Options": "nosniff",
     }

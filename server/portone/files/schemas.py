@@ -8,11 +8,13 @@ from starlette.datastructures import UploadFile
 from portone.core.schemas import ApiModel
 from portone.files.models import FileKind
 
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+
 
 class UploadForm(ApiModel):
     """The content decides the type, not `mime`."""
 
-    file: Annotated[InstanceOf[UploadFile], WithJsonSchema({"type": "string", "format": "binary"})]
+    file: Annotated[InstanceOf[UploadFile], WithJsonSchema(BINARY_SCHEMA)]
     kind: FileKind
     mime: str
     size_bytes: int = Field(ge=0)

@@ -3,14 +3,13 @@
 from collections.abc import Sequence
 from io import BytesIO
 from typing import Any
-from unicodedata import normalize
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import Color
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import CondPageBreak, Flowable, Image, KeepTogether, Paragraph, Table
 
-from portone.job_report import theme
+from portone.job_report import glyphs, theme
 
 Cell = Flowable | Sequence[Flowable]
 StyleCommand = tuple[Any, ...]
@@ -19,21 +18,25 @@ PHOTO_HEIGHT = 108
 PHOTO_GAP = 6
 # Room for a heading, a table header and its first row.
 MIN_SECTION_HEIGHT = 110
+# A table row must fit on a page, which limits the characters that the names of symbols may add to a cell.
+MAX_ADDED_LENGTH = 120
 
 
 def escape_text(text: str) -> str:
-    # ReportLab does not position combining accents, so they are composed first.
-    return escape(theme.replace_missing_glyphs(normalize("NFC", text)))
+    return escape(glyphs.replace_missing_glyphs(text))
 
 
 def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
     """Show `text` literally. Line breaks become spaces, which keeps any table row shorter than a page."""
-    return Paragraph(escape_text(text), style)
+    text = glyphs.normalize_text(text)
+    named_text = glyphs.name_missing_symbols(text)
+    return Paragraph(escape_text(named_text if len(named_text) - len(text) <= MAX_ADDED_LENGTH else text), style)
 
 
 def build_multiline_text(text: str) -> Paragraph:
     """Show `text` literally, with its line breaks. It can span pages, so it must not be put in a table."""
-    return Paragraph("<br/>".join(escape_text(line) for line in text.splitlines()), theme.BODY)
+    lines = glyphs.name_missing_symbols(glyphs.normalize_text(text)).splitlines()
+    return Paragraph("<br/>".join(escape_text(line) for line in lines), theme.BODY)
 
 
 def build_section(title: str, content: Sequence[Flowable], empty_message: str = "") -> list[Flowable]:

@@ -10,6 +10,19 @@ from portone.statements.schemas import Statement
 from portone.updates.schemas import Update
 from portone.visits.schemas import Visit
 
+# The events that the offer timeline lists.
+EVENT_TEMPLATES = {
+    JobEventKind.OFFERED: "Offered to {supplier}",
+    JobEventKind.SEEN: "Seen by {supplier}",
+    JobEventKind.UNANSWERED: "Reminder sent to {supplier}",
+    JobEventKind.ACCEPTED: "Accepted by {supplier}",
+    JobEventKind.DECLINED: "Declined by {supplier}",
+    JobEventKind.TIMED_OUT: "No reply in time from {supplier}",
+    JobEventKind.REASSIGNED: "Withdrawn from {supplier}",
+    JobEventKind.CANCELLED: "Cancelled by the administrator",
+    JobEventKind.CLOSED: "Statement approved and job closed",
+}
+
 
 class OfferEvent(ApiModel):
     kind: JobEventKind

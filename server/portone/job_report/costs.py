@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from reportlab.platypus import Flowable, Spacer
 
+from portone.core.formats import format_euros
 from portone.job_report import theme
 from portone.job_report.blocks import (
     Cell,
@@ -17,7 +18,6 @@ from portone.job_report.blocks import (
 )
 from portone.job_report.formats import format_date, format_date_time, format_hours, format_number, format_seconds
 from portone.jobs.models import JobStatus
-from portone.notifications.wording import format_euros
 from portone.reports.models import LineKind
 from portone.reports.schemas import Report, ReportLine
 from portone.statements.models import StatementState

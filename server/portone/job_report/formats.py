@@ -4,8 +4,8 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 from portone.core.clock import ROME
+from portone.core.formats import format_duration, format_time
 from portone.jobs.schemas import JobParty
-from portone.notifications.wording import format_duration, format_time
 
 
 def format_date(day: date) -> str:

@@ -17,25 +17,12 @@ from portone.job_report.blocks import (
     build_text,
     build_unbroken_section,
 )
-from portone.job_report.content import AcknowledgedDuvri, JobReportContent, OfferEvent, Thumbnails
+from portone.job_report.content import EVENT_TEMPLATES, AcknowledgedDuvri, JobReportContent, OfferEvent, Thumbnails
 from portone.job_report.formats import format_date_time, format_seconds
 from portone.jobs.models import JobEventKind
-from portone.updates.schemas import Update
-from portone.updates.service import PROGRESS_LABELS
+from portone.updates.schemas import PROGRESS_LABELS, Update
 from portone.visits.duration import MAX_VISIT_HOURS
 from portone.visits.schemas import Visit
-
-EVENT_TEMPLATES = {
-    JobEventKind.OFFERED: "Offered to {supplier}",
-    JobEventKind.SEEN: "Seen by {supplier}",
-    JobEventKind.UNANSWERED: "Reminder sent to {supplier}",
-    JobEventKind.ACCEPTED: "Accepted by {supplier}",
-    JobEventKind.DECLINED: "Declined by {supplier}",
-    JobEventKind.TIMED_OUT: "No reply in time from {supplier}",
-    JobEventKind.REASSIGNED: "Withdrawn from {supplier}",
-    JobEventKind.CANCELLED: "Cancelled by the administrator",
-    JobEventKind.CLOSED: "Statement approved and job closed",
-}
 
 
 def build_event_row(event: OfferEvent) -> list[Cell]:

@@ -2,6 +2,7 @@
 
 from reportlab.platypus import Flowable, Spacer
 
+from portone.core.formats import format_euros
 from portone.job_report import theme
 from portone.job_report.blocks import (
     Cell,
@@ -16,7 +17,6 @@ from portone.job_report.content import JobReportContent, Thumbnails
 from portone.job_report.formats import format_date_time, format_seconds, get_party_name
 from portone.jobs.models import JobStatus, Urgency
 from portone.jobs.schemas import Job, JobParty
-from portone.notifications.wording import format_euros
 
 STATUS_LABELS = {
     JobStatus.OFFERED: "Offered",

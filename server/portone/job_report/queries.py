@@ -6,30 +6,18 @@ from portone.accounts.models import Role
 from portone.accounts.sessions import Context
 from portone.core.sql import build_in_condition
 from portone.duvri.models import DuvriAcknowledgementModel, DuvriVersionModel
-from portone.job_report.content import AcknowledgedDuvri, JobReportContent, OfferEvent
+from portone.job_report.content import EVENT_TEMPLATES, AcknowledgedDuvri, JobReportContent, OfferEvent
 from portone.jobs.access import get_job_row
 from portone.jobs.detail import get_job
-from portone.jobs.models import JobEventKind, JobEventModel, JobModel
+from portone.jobs.models import JobEventModel, JobModel
 from portone.reports.queries import get_report
 from portone.statements.queries import get_statement
 from portone.updates.models import UpdateModel
+from portone.updates.queries import SELECT_VISIBLE_UPDATES
 from portone.updates.schemas import Update
-from portone.updates.service import SELECT_VISIBLE_UPDATES
 from portone.visits.models import VisitModel
 from portone.visits.queries import SELECT_JOB_VISITS
 from portone.visits.schemas import Visit
-
-OFFER_EVENT_KINDS = (
-    JobEventKind.OFFERED,
-    JobEventKind.SEEN,
-    JobEventKind.UNANSWERED,
-    JobEventKind.ACCEPTED,
-    JobEventKind.DECLINED,
-    JobEventKind.TIMED_OUT,
-    JobEventKind.REASSIGNED,
-    JobEventKind.CANCELLED,
-    JobEventKind.CLOSED,
-)
 
 SELECT_OFFER_EVENTS = (
     select(
@@ -42,7 +30,7 @@ SELECT_OFFER_EVENTS = (
     .join_from(JobEventModel, JobModel)
     .where(
         JobEventModel.job_id.in_(bindparam("job_ids", expanding=True)),
-        build_in_condition(JobEventModel.kind, *OFFER_EVENT_KINDS),
+        build_in_condition(JobEventModel.kind, *EVENT_TEMPLATES),
     )
     # A decline is recorded after the offer to the backup supplier that it causes, hence `attempt` first.
     .order_by(JobModel.attempt, JobEventModel.id)

@@ -3,7 +3,7 @@ from fastapi import APIRouter, Response
 from portone.accounts.dependencies import MemberCaller
 from portone.core.path_parameters import JobId
 from portone.core.runtime import RuntimeDependency
-from portone.files.router import BINARY_SCHEMA
+from portone.files.schemas import BINARY_SCHEMA
 from portone.job_report import service
 
 router = APIRouter(tags=["job report"])
@@ -12,7 +12,7 @@ router = APIRouter(tags=["job report"])
 @router.get(
     "/jobs/{jobId}/report.pdf",
     response_class=Response,
-    responses={200: {"content": {"application/pdf": BINARY_SCHEMA}}},
+    responses={200: {"content": {"application/pdf": {"schema": BINARY_SCHEMA}}}},
 )
 async def get_job_report_pdf(runtime: RuntimeDependency, caller: MemberCaller, job_id: JobId) -> Response:
     """The administrator's copy lists every offer of the job; a supplier's lists only that supplier's."""

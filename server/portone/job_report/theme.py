@@ -42,12 +42,6 @@ def register_fonts() -> None:
         registerFont(load_font(name))
 
 
-def replace_missing_glyphs(text: str) -> str:
-    """Put U+FFFD for each character that the font lacks, such as an emoji, which would otherwise vanish unnoticed."""
-    glyphs = load_font(REGULAR_FONT).face.charToGlyph
-    return "".join(character if ord(character) in glyphs or character.isspace() else "\ufffd" for character in text)
-
-
 def create_style(size: float, font: str = REGULAR_FONT, color: Color = TEXT) -> ParagraphStyle:
     return ParagraphStyle("", fontName=font, fontSize=size, leading=size * 1.35, textColor=color)
 

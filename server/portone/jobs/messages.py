@@ -1,13 +1,15 @@
-"""The notifications of the dispatch. None of them may quote a building's access notes."""
+"""Builds notifications about a job. None of them may quote a building's access notes."""
 
 from uuid import UUID
 
 from portone.core.database import Record
+from portone.core.formats import format_time
 from portone.jobs.models import Urgency
 from portone.jobs.transitions import CANCEL_MESSAGES
 from portone.notifications.models import Channel
 from portone.notifications.outbox import Notification
-from portone.notifications.wording import format_time, shorten_push_body
+
+MAX_PUSH_BODY_LENGTH = 300
 
 
 def get_supplier_label(job: Record) -> str:
@@ -27,6 +29,11 @@ def format_job_details(job: Record) -> str:
         f"Address: {job.building_name}, {job.street}, {job.postcode} {job.city} ({job.province})",
     ]
     return "\n".join(lines)
+
+
+def shorten_push_body(text: str) -> str:
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_PUSH_BODY_LENGTH else line[: MAX_PUSH_BODY_LENGTH - 1] + "…"
 
 
 def build_push(user_id: UUID, job: Record, title: str, body: str) -> Notification:

@@ -104,8 +104,9 @@ async def reassign_job(context: Context, job_id: UUID, reassignment: ReassignInp
         raise NotFoundError("supplier")
     if job.status in OPEN_STATUSES:
         job = await withdraw_job(context, job, CancelCause.REASSIGNED)
-    next_job = await create_next_offer(context, job, suppliers, reassignment.id)
-    await publish_change(context, [next_job.admin_id], [Topic.JOB], job.id)
+    await create_next_offer(context, job, suppliers, reassignment.id)
+    # A job that was already finished gets no event of its own, but its attempts and actions have changed.
+    await publish_change(context, [job.admin_id], [Topic.JOB], job.id)
 
 
 async def withdraw_job(transaction: Transaction, job: Record, cause: CancelCause, reason: str | None = None) -> Record:

@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import or_, select
 
 from portone.core.database import Record, Transaction
-from portone.core.error_handlers import log_failure
+from portone.core.failures import log_failure
 from portone.core.runtime import Runtime
 from portone.core.sql import build_in_condition
 from portone.jobs import messages
@@ -39,24 +39,24 @@ async def process_due_offers(runtime: Runtime) -> None:
 
 
 async def process_offer(transaction: Transaction, job: Record) -> None:
-    if job.status != JobStatus.OFFERED:
+    is_expired = is_due(job.offer_expires_at, transaction.now)
+    if job.status != JobStatus.OFFERED or not (is_expired or is_due(job.reminder_due_at, transaction.now)):
         return
-    if is_due(job.offer_expires_at, transaction.now):
-        await expire_offer(transaction, job)
-    elif is_due(job.reminder_due_at, transaction.now):
-        await report_unanswered_offer(transaction, job)
+    backups = await get_linked_suppliers(transaction, job.admin_id, job.fallback_supplier_ids)
+    if is_expired and backups:
+        await offer_to_backup(transaction, job, backups)
+        return
+    if job.offer_expires_at and not backups:
+        # The links of all backups were removed, so the offer stays open.
+        job = await update_job(transaction, job, offer_expires_at=None, fallback_supplier_ids=[])
+    await report_unanswered_offer(transaction, job)
 
 
 def is_due(time: datetime | None, now: datetime) -> bool:
     return time is not None and time <= now
 
 
-async def expire_offer(transaction: Transaction, job: Record) -> None:
-    backups = await get_linked_suppliers(transaction, job.admin_id, job.fallback_supplier_ids)
-    if not backups:
-        job = await update_job(transaction, job, offer_expires_at=None, fallback_supplier_ids=[])
-        await report_unanswered_offer(transaction, job)
-        return
+async def offer_to_backup(transaction: Transaction, job: Record, backups: list[Record]) -> None:
     job = await withdraw_job(transaction, job, CancelCause.TIMEOUT)
     next_job = await create_next_offer(transaction, job, backups)
     await enqueue_notifications(transaction, messages.build_no_reply_messages(job, next_job))

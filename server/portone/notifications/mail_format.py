@@ -10,7 +10,7 @@ from portone.core.database import Record
 HTML_TEMPLATE = Environment(loader=PackageLoader(__package__, "."), autoescape=True).get_template("mail.html")
 
 
-def build_mail(notification: Record, public_url: HttpUrl, now: datetime) -> EmailMessage:
+def render_mail(notification: Record, public_url: HttpUrl, now: datetime) -> EmailMessage:
     link = f"{str(public_url).rstrip('/')}/open/jobs/{notification.job_id}" if notification.job_id else None
     message = EmailMessage()
     message["To"] = notification.recipient_email

@@ -12,7 +12,7 @@ from portone.core.database import Record, Transaction
 from portone.core.runtime import Runtime
 from portone.events.schemas import PushEvent
 from portone.notifications.mail import RecipientRejectedError
-from portone.notifications.mail_format import build_mail
+from portone.notifications.mail_format import render_mail
 from portone.notifications.models import Channel, OutboxModel
 from portone.notifications.push import PushMessage
 
@@ -85,7 +85,7 @@ async def try_sending_mail(runtime: Runtime, notification: Record) -> bool:
     if not notification.is_enabled:
         return True
     try:
-        message = build_mail(notification, runtime.settings.public_url, runtime.services.clock.get_time())
+        message = render_mail(notification, runtime.settings.public_url, runtime.services.clock.get_time())
         await runtime.services.mail_sender.send_mail(message)
     except RecipientRejectedError as error:
         logger.warning("mail_rejected", message_id=str(notification.message_id), reason=str(error))

@@ -5,12 +5,12 @@ from sqlalchemy import insert, select, update
 from portone.accounts.sessions import Context
 from portone.core.database import Record
 from portone.core.errors import ConflictError, InvalidInputError
+from portone.core.formats import format_euros
 from portone.jobs.access import lock_job, update_job
 from portone.jobs.events import record_job_event
 from portone.jobs.messages import build_push, format_job_label, get_supplier_label
 from portone.jobs.models import JobEventKind, JobStatus
 from portone.jobs.transitions import JobAction, check_transition
-from portone.notifications.wording import format_euros
 from portone.reports.money import MAX_AMOUNT_CENTS, multiply_cents
 from portone.reports.queries import get_report
 from portone.statements.models import StatementModel, StatementState
@@ -37,7 +37,7 @@ async def submit_statement(context: Context, job_id: UUID, statement_input: Stat
     report = await get_report(context, job)
     labour_cents = multiply_cents(report.labour_hours, statement_input.labour_rate_cents)
     total_cents = labour_cents + report.materials_cents + sum(line.amount_cents for line in statement_input.extra_lines)
-    check_total(total_cents)
+    check_totals(report.materials_cents, total_cents)
     await context.execute(
         insert(StatementModel).values(
             **statement_input.model_dump(),
@@ -59,7 +59,9 @@ async def submit_statement(context: Context, job_id: UUID, statement_input: Stat
     await record_job_event(context, job, JobEventKind.STATEMENT_SUBMITTED, [push])
 
 
-def check_total(total_cents: int) -> None:
+def check_totals(materials_cents: int, total_cents: int) -> None:
+    if materials_cents > MAX_AMOUNT_CENTS:
+        raise InvalidInputError("amount_limit", "The materials can total at most €1,000,000,000.")
     if total_cents < 0:
         raise InvalidInputError("negative_total", "The total cannot be negative.", field="extraLines")
     if total_cents > MAX_AMOUNT_CENTS:

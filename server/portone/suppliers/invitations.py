@@ -14,6 +14,7 @@ from portone.events.publisher import publish_change
 from portone.events.schemas import Topic
 from portone.notifications.models import Channel
 from portone.notifications.outbox import Notification, enqueue_notifications
+from portone.suppliers.events import publish_link_change
 from portone.suppliers.models import InvitationModel, LinkModel
 from portone.suppliers.schemas import SupplierLinkInput
 
@@ -44,7 +45,7 @@ async def invite_supplier(context: Context, link_input: SupplierLinkInput) -> UU
         existing_id: UUID = existing.id
         return existing_id
 
-    await count_invitation(context)
+    await record_invitation(context)
     link_id = uuid4()
     await context.execute(
         insert(LinkModel).values(
@@ -75,21 +76,13 @@ async def accept_invitations(transaction: Transaction, supplier_id: UUID, email:
     await publish_change(transaction, [link.admin_id for link in links], [Topic.SUPPLIERS])
 
 
-async def publish_link_change(transaction: Transaction, admin_id: UUID, supplier_id: UUID | None) -> None:
-    await publish_change(transaction, [admin_id, supplier_id] if supplier_id else [admin_id], [Topic.SUPPLIERS])
-
-
-async def publish_supplier_change(transaction: Transaction, supplier_id: UUID) -> None:
-    links = await transaction.fetch_all(select(LinkModel.admin_id).where(LinkModel.supplier_id == supplier_id))
-    await publish_change(transaction, [link.admin_id for link in links], [Topic.SUPPLIERS])
-
-
 async def lock_email(transaction: Transaction, normalized_email: str) -> None:
     """Serialize an invitation with the same address's registration; otherwise each could miss the other."""
     await transaction.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(normalized_email, 0))))
 
 
-async def count_invitation(context: Context) -> None:
+async def record_invitation(context: Context) -> None:
+    """Raise a `RateLimitError` if the caller has reached the daily limit."""
     recent = await context.fetch_one(
         select(func.count().label("invitation_count")).where(
             InvitationModel.admin_id == context.caller.id, InvitationModel.created_at > context.now - timedelta(days=1)

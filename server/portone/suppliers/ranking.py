@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Float, Text, Uuid, and_, bindparam, cast, func, or_, select, true
+from sqlalchemy import Float, Text, Uuid, bindparam, cast, func, or_, select, true
 
 from portone.accounts.sessions import Context
 from portone.core.database import Record
@@ -12,8 +12,8 @@ from portone.core.search import build_search_conditions, build_search_parameters
 from portone.core.sql import build_in_condition
 from portone.jobs.models import CancelCause, JobModel
 from portone.suppliers.models import LinkModel
+from portone.suppliers.queries import IS_JOB_OF_LINK, SEARCH_TEXT, SELECT_LINKS
 from portone.suppliers.schemas import RankedSupplier
-from portone.suppliers.service import IS_JOB_OF_LINK, SEARCH_TEXT, SELECT_LINKS
 
 RECENT_OFFER_COUNT = 50
 # A supplier with no history ranks below one who usually accepts, and above one who usually does not.
@@ -51,7 +51,7 @@ def build_ranking_statement(word_count: int) -> AnySelect:
     return (
         SELECT_LINKS.add_columns(*HISTORY.c, MATCHES_TRADE.label("matches_trade"))
         .join(HISTORY, true())
-        .where(and_(LinkModel.supplier_id.is_not(None), *build_search_conditions(SEARCH_TEXT, word_count)))
+        .where(LinkModel.supplier_id.is_not(None), *build_search_conditions(SEARCH_TEXT, word_count))
         .order_by(SEARCH_TEXT)
     )
 

@@ -10,9 +10,13 @@ from portone.core.schemas import ApiModel, Name, OptionalPhone
 
 def validate_email(value: object, handler: ValidatorFunctionWrapHandler) -> str:
     try:
-        return str(handler(value)).lower()
+        email = str(handler(value)).lower()
     except ValidationError as error:
         raise ValueError("Enter an e-mail address, such as name@example.com.") from error
+    # No Google account has such an address, so the link could never become active.
+    if not email.isascii():
+        raise ValueError("Write the e-mail address without accents.")
+    return email
 
 
 class LinkStatus(StrEnum):

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from portone.accounts.dependencies import MemberContext, SupplierContext
 from portone.core.paging import Page, PageQuery
 from portone.core.path_parameters import JobId, UpdateId
-from portone.updates import service
+from portone.updates import queries, service
 from portone.updates.schemas import Update, UpdateInput
 
 router = APIRouter(tags=["updates"])
@@ -11,7 +11,7 @@ router = APIRouter(tags=["updates"])
 
 @router.get("/jobs/{jobId}/updates")
 async def list_updates(context: MemberContext, job_id: JobId, page: PageQuery) -> Page[Update]:
-    return await service.list_updates(context, job_id, page)
+    return await queries.list_updates(context, job_id, page)
 
 
 @router.post("/jobs/{jobId}/updates", status_code=201)

@@ -8,6 +8,12 @@ from portone.files.schemas import Attachment
 from portone.updates.models import ProgressStatus
 
 MAX_FILE_COUNT_PER_KIND = 10
+PROGRESS_LABELS = {
+    ProgressStatus.STARTED: "Started",
+    ProgressStatus.IN_PROGRESS: "In progress",
+    ProgressStatus.WAITING_PARTS: "Waiting for parts",
+    ProgressStatus.DONE: "Done",
+}
 
 
 class UpdateInput(ApiModel):

@@ -1,64 +1,28 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import JSON, bindparam, delete, func, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from portone.accounts.sessions import Context
-from portone.core.errors import ConflictError, InvalidInputError, NotFoundError
-from portone.core.paging import Page, PagedStatement, PageRequest
-from portone.core.sql import build_json_object
+from portone.core.errors import ConflictError, InvalidInputError
 from portone.events.schemas import Topic
 from portone.files.attachments import attach_files, check_attachable_files
-from portone.files.models import AttachmentModel, FileKind, FileModel
-from portone.jobs.access import get_job_row, lock_job
+from portone.files.models import AttachmentModel, FileKind
+from portone.jobs.access import lock_job
 from portone.jobs.events import publish_job_change, record_job_event
 from portone.jobs.messages import build_push, format_job_label, get_supplier_label
 from portone.jobs.models import JobEventKind
 from portone.jobs.transitions import JobAction, check_transition
-from portone.updates.models import ProgressStatus, UpdateModel
-from portone.updates.schemas import MAX_FILE_COUNT_PER_KIND, Update, UpdateInput
-
-PROGRESS_LABELS = {
-    ProgressStatus.STARTED: "Started",
-    ProgressStatus.IN_PROGRESS: "In progress",
-    ProgressStatus.WAITING_PARTS: "Waiting for parts",
-    ProgressStatus.DONE: "Done",
-}
-
-ATTACHMENTS = (
-    select(
-        build_json_object(
-            file_key=FileModel.key,
-            kind=FileModel.kind,
-            file_name=FileModel.file_name,
-            mime=FileModel.mime,
-            size_bytes=FileModel.size_bytes,
-        )
-    )
-    .join_from(AttachmentModel, FileModel)
-    .where(AttachmentModel.update_id == UpdateModel.id)
-    .order_by(AttachmentModel.id)
-    .scalar_subquery()
-)
-SELECT_UPDATES = select(UpdateModel, func.to_json(func.array(ATTACHMENTS), type_=JSON).label("attachments")).where(
-    UpdateModel.job_id == bindparam("job_id")
-)
-SELECT_UPDATE = SELECT_UPDATES.where(UpdateModel.id == bindparam("update_id"))
-SELECT_VISIBLE_UPDATES = SELECT_UPDATES.where(UpdateModel.deleted_at.is_(None))
-LIST_UPDATES = PagedStatement(SELECT_VISIBLE_UPDATES, UpdateModel.created_at, UpdateModel.id)
-
-
-async def list_updates(context: Context, job_id: UUID, page: PageRequest) -> Page[Update]:
-    await get_job_row(context, job_id)
-    return await LIST_UPDATES.fetch_page(context, page, {"job_id": job_id}, Update.model_validate)
+from portone.updates.models import UpdateModel
+from portone.updates.queries import find_update, get_update
+from portone.updates.schemas import MAX_FILE_COUNT_PER_KIND, PROGRESS_LABELS, Update, UpdateInput
 
 
 async def post_update(context: Context, job_id: UUID, update_input: UpdateInput) -> Update:
     job = await lock_job(context, job_id)
-    parameters = {"job_id": job_id, "update_id": update_input.id}
-    if existing := await context.fetch_optional(SELECT_UPDATE, parameters):
-        return Update.model_validate(existing)
+    if existing := await find_update(context, job_id, update_input.id):
+        return existing
 
     check_transition(job, JobAction.EDIT_UPDATES)
     await check_update_files(context, update_input.file_keys)
@@ -80,7 +44,7 @@ async def post_update(context: Context, job_id: UUID, update_input: UpdateInput)
     title = f"{get_supplier_label(job)}: {PROGRESS_LABELS[update_input.status]}"
     push = build_push(job.admin_id, job, title, f"{format_job_label(job)}. {update_input.note or ''}")
     await record_job_event(context, job, JobEventKind.UPDATE_POSTED, [push])
-    return Update.model_validate(await context.fetch_one(SELECT_UPDATE, parameters))
+    return await get_update(context, job_id, update_input.id)
 
 
 async def check_update_files(context: Context, file_keys: list[UUID]) -> None:
@@ -93,9 +57,7 @@ async def check_update_files(context: Context, file_keys: list[UUID]) -> None:
 
 async def delete_update(context: Context, job_id: UUID, update_id: UUID) -> None:
     job = await lock_job(context, job_id)
-    existing = await context.fetch_optional(SELECT_UPDATE, {"job_id": job_id, "update_id": update_id})
-    if existing is None:
-        raise NotFoundError("update")
+    existing = await get_update(context, job_id, update_id)
     if existing.deleted_at is not None:
         return
     check_transition(job, JobAction.EDIT_UPDATES)

@@ -11,13 +11,13 @@ from portone.accounts.sessions import Context
 from portone.buildings.models import BuildingModel
 from portone.core.database import Record
 from portone.core.errors import ConflictError, InvalidInputError
+from portone.core.formats import format_duration, format_time
 from portone.duvri.service import get_current_version, has_acknowledged
-from portone.jobs.access import lock_job
+from portone.jobs.access import get_job_row, lock_job
 from portone.jobs.events import record_job_event
 from portone.jobs.messages import build_push, format_job_label, get_supplier_label
 from portone.jobs.models import JobEventKind
 from portone.jobs.transitions import JobAction, check_transition
-from portone.notifications.wording import format_duration, format_time
 from portone.visits.closing import close_overdue_visits
 from portone.visits.models import ScanModel, ScanOutcome, VisitModel
 from portone.visits.queries import get_open_visit, get_visit
@@ -111,7 +111,8 @@ async def check_in(context: Context, job: Record) -> UUID:
 
 
 async def check_out(context: Context, visit: Visit) -> None:
-    job = await lock_job(context, visit.job_id)
+    # The visit may belong to another job, and locking a second job could deadlock. The visit's row lock is enough.
+    job = await get_job_row(context, visit.job_id)
     was_open = await context.has_rows(
         update(VisitModel)
         .where(VisitModel.id == visit.id, VisitModel.check_out_at.is_(None))

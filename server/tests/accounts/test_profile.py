@@ -4,9 +4,7 @@ import pytest
 
 from dev.api_user import sign_in
 from tests.support.inbox import get_push_token
-
-ADMIN_PROFILE = {"role": "admin", "displayName": "Giulia Bianchi"}
-SUPPLIER_PROFILE = {"role": "supplier", "displayName": "Marco Ferri", "company": "Idraulica Ferri", "trade": "Plumbing"}
+from tests.support.profiles import ADMIN_PROFILE, SUPPLIER_PROFILE
 
 
 async def test_role_cannot_be_changed(admin):

@@ -1,8 +1,12 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import jwt
+from sqlalchemy import select
 
 from dev.api_user import sign_in
+from portone.accounts.models import SessionModel
+from portone.accounts.tasks import purge_sessions
 
 
 async def test_first_sign_in_has_no_role(client):
@@ -59,3 +63,15 @@ async def test_token_signed_with_another_secret_is_refused(admin):
     admin.token = jwt.encode(claims, jwt.Key.load("0123456789abcdef" * 4, "HS256"))
 
     assert (await admin.request("GET", "/me")).status_code == 401
+
+
+async def test_purge_deletes_only_expired_sessions(client, admin, runtime, clock):
+    clock.advance_time(days=29)
+    await sign_in(client, admin.email)
+    clock.advance_time(days=1)
+
+    await purge_sessions(runtime)
+
+    async with runtime.begin_transaction() as transaction:
+        sessions = await transaction.fetch_all(select(SessionModel).where(SessionModel.user_id == admin.id))
+    assert [session.expires_at - clock.get_time() for session in sessions] == [timedelta(days=29)]

@@ -165,3 +165,9 @@ async def test_document_cannot_be_attached_as_an_offer_photo(admin, building, su
     response = await admin.request("POST", "/jobs", build_job_body(building, supplier, fileKeys=[file_key]))
 
     assert (response.status_code, response.json()["code"]) == (422, "wrong_file_kind")
+
+
+async def test_pdf_must_not_be_kept_in_an_http_cache(admin):
+    file_key = await admin.upload_file("duvri", create_pdf())
+
+    assert (await admin.request("GET", f"/files/{file_key}")).headers["Cache-Control"] == "no-store"

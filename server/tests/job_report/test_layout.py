@@ -62,11 +62,34 @@ async def test_user_text_is_printed_literally(admin, create_linked_supplier, tex
     assert f"Offered to {text}" in pdf_text
 
 
-@pytest.mark.parametrize(("typed", "printed"), [("Niccolo\u0300", "Niccolò"), ("Done \U0001f44d", "Done \ufffd")])
+@pytest.mark.parametrize(
+    ("typed", "printed"),
+    [
+        ("Niccolo\u0300.", "Niccolò."),
+        ("Done \U0001f44d.", "Done [thumbs up sign]."),
+        ("Done \U0001f44d\U0001f3fd.", "Done [thumbs up sign]."),
+        ("Wet \u26a0\ufe0f.", "Wet [warning sign]."),
+        ("\U0001f468\u200d\U0001f527.", "[man][wrench]."),
+        ("Step 1\ufe0f\u20e3.", "Step 1."),
+        ("\u6c34.", "\ufffd."),
+    ],
+)
 async def test_character_without_a_glyph_of_its_own_does_not_vanish(admin, building, supplier, typed, printed):
     job = await admin.create_job(building, supplier, damageDescription=typed)
 
     assert f"Damage {printed}" in (await read_report(admin, job)).text
+
+
+async def test_emoji_in_a_table_is_printed_by_its_name(admin, supplier, offered_job):
+    await supplier.post_action(offered_job, "decline", reason="Sorry \U0001f527")
+
+    assert "Reason: Sorry [wrench]" in (await read_report(admin, offered_job)).text
+
+
+async def test_longest_run_of_emoji_fits_in_a_table(admin, supplier, offered_job):
+    await supplier.post_action(offered_job, "decline", reason="\U0001f44d" * 1000)
+
+    assert find_overflowing_boxes(await read_report(admin, offered_job)) == []
 
 
 @pytest.mark.parametrize("pattern", ["W", "W\n"], ids=["one word", "line breaks"])

@@ -21,17 +21,13 @@ def create_chain(admin, building, supplier, backups):
     return create_chain
 
 
-@pytest.fixture
-def sweep_after(runtime, clock):
-    async def sweep_after(minutes):
-        clock.advance_time(minutes=minutes)
-        await process_due_offers(runtime)
-
-    return sweep_after
-
-
 async def get_attempts(admin, job):
     return [(attempt["supplierCompany"], attempt["status"]) for attempt in (await admin.get_job(job))["attempts"]]
+
+
+async def remove_administrator(supplier):
+    (link,) = (await supplier.get("/administrators"))["items"]
+    await supplier.delete(f"/administrators/{link['id']}")
 
 
 async def test_supplier_sees_the_deadline(supplier, create_chain):
@@ -113,7 +109,6 @@ async def test_last_unanswered_offer_stays_open(admin, create_chain, sweep_after
 async def test_administrator_is_told_when_the_list_runs_out(admin, create_chain, sweep_after, inbox):
     await create_chain(backup_count=1)
     await sweep_after(minutes=5)
-    await inbox.clear()
 
     await sweep_after(minutes=5)
 
@@ -123,12 +118,31 @@ async def test_administrator_is_told_when_the_list_runs_out(admin, create_chain,
 
 async def test_backup_who_removed_the_link_is_skipped(admin, backups, create_chain, sweep_after):
     job = await create_chain()
-    (link,) = (await backups[0].get("/administrators"))["items"]
-    await backups[0].delete(f"/administrators/{link['id']}")
+    await remove_administrator(backups[0])
 
     await sweep_after(minutes=5)
 
     assert await get_attempts(admin, job) == [("Idraulica Ferri", "cancelled"), ("Conti", "offered")]
+
+
+async def test_reminder_promises_no_backup_who_removed_the_link(admin, backups, create_chain, sweep_after, inbox):
+    await create_chain(backup_count=1, timeout_minutes=30)
+    await remove_administrator(backups[0])
+
+    await sweep_after(minutes=10)
+
+    (push,) = await inbox.read_pushes(admin)
+    assert "No backup supplier is left" in push.body
+
+
+async def test_offer_stays_open_when_its_only_backup_removed_the_link(admin, backups, create_chain, sweep_after):
+    job = await create_chain(backup_count=1)
+    await remove_administrator(backups[0])
+
+    await sweep_after(minutes=5)
+
+    job = await admin.get_job(job)
+    assert (job["status"], job["offerExpiresAt"], job["unansweredAt"]) == ("offered", None, "2027-01-10T21:05:00Z")
 
 
 async def test_cancelled_job_goes_to_no_backup(admin, create_chain, sweep_after):

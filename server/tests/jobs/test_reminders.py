@@ -1,18 +1,3 @@
-import pytest
-
-from portone.jobs.tasks import process_due_offers
-
-
-@pytest.fixture
-def sweep_after(runtime, clock, inbox):
-    async def sweep_after(**duration):
-        await inbox.clear()
-        clock.advance_time(**duration)
-        await process_due_offers(runtime)
-
-    return sweep_after
-
-
 async def test_urgent_offer_is_not_reported_before_10_minutes(admin, offered_job, sweep_after):
     await sweep_after(minutes=9, seconds=59)
 

@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
@@ -20,17 +19,6 @@ TERMINATE_LISTENERS = text(
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
     " WHERE datname = current_database() AND application_name = 'portone-listener'"
 )
-
-
-@pytest.fixture
-def open_socket(server_address):
-    @asynccontextmanager
-    async def open_socket(user):
-        async with connect_events(server_address, user.token) as socket:
-            await receive_event(socket, "ready")
-            yield socket
-
-    return open_socket
 
 
 async def get_close_code(socket):

@@ -4,7 +4,8 @@ import psutil
 import psycopg
 import pytest
 
-from benchmarks.faults.deployment import TIMEOUT_SECONDS, ServerProcess, poll_until
+from benchmarks.faults.deployment import ServerProcess
+from dev.processes import TIMEOUT_SECONDS, poll_until
 from portone.worker import SweepRunner
 
 INSERT_MAIL = """

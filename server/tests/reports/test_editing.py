@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.reports.lines import LABOUR, MATERIAL, get_line_path, get_report
-from tests.support.sockets import connect_events, receive_event
+from tests.support.sockets import receive_event
 
 
 @pytest.fixture
@@ -44,10 +44,8 @@ async def test_adding_editing_and_deleting_each_raise_the_revision(supplier, act
     assert await get_report(supplier, active_job) == {"revision": 3, "lines": [], "labourHours": 0, "materialsCents": 0}
 
 
-async def test_the_administrator_is_told_to_refetch_the_report(admin, supplier, active_job, server_address):
-    async with connect_events(server_address, admin.token) as socket:
-        await receive_event(socket, "ready")
-
+async def test_the_administrator_is_told_to_refetch_the_report(admin, supplier, active_job, open_socket):
+    async with open_socket(admin) as socket:
         await supplier.add_report_line(active_job, **LABOUR)
 
         event = await receive_event(socket, "change")

@@ -100,6 +100,15 @@ async def test_value_past_its_limit_is_refused_by_that_limit(
     assert (await supplier.get_job(worked_job))["status"] == "active"
 
 
+async def test_materials_total_past_the_limit_is_refused_despite_a_discount(request_submission, supplier, worked_job):
+    await supplier.add_report_line(worked_job, **{**MATERIAL, "quantity": 1000, "unitPriceCents": 1_000_000_00})
+    revision = (await supplier.get(f"/jobs/{worked_job['id']}/report"))["revision"]
+
+    response = await request_submission(reportRevision=revision, extraLines=build_extra_lines(-ONE_BILLION_EUROS))
+
+    assert response.json()["message"] == "The materials can total at most €1,000,000,000."
+
+
 @pytest.mark.parametrize(
     "fields",
     [

@@ -5,8 +5,7 @@ import pytest
 
 from dev.api_user import sign_in
 from portone.accounts.emails import normalize_email
-
-SUPPLIER_PROFILE = {"role": "supplier", "displayName": "Marco Ferri", "company": "Idraulica Ferri", "trade": "Plumbing"}
+from tests.support.profiles import SUPPLIER_PROFILE
 
 
 def create_email():
@@ -68,6 +67,13 @@ async def test_malformed_address_is_refused(admin):
     response = await admin.request("POST", "/suppliers", {"email": "marco@ferri", "trade": "Plumbing"})
 
     assert response.json()["fields"] == {"email": "Enter an e-mail address, such as name@example.com."}
+
+
+@pytest.mark.parametrize("email", ["niccolò.rossi@gmail.com", "info@impiantiforlì.it"])
+async def test_address_with_an_accent_is_refused_by_that_cause(admin, email):
+    response = await admin.request("POST", "/suppliers", {"email": email, "trade": "Plumbing"})
+
+    assert response.json()["fields"] == {"email": "Write the e-mail address without accents."}
 
 
 async def test_repeated_invitation_sends_one_mail(admin, inbox):

@@ -2,11 +2,11 @@ import pytest
 
 
 @pytest.fixture
-def rank(admin, building):
-    async def rank(work_type="Plumbing"):
+def rank_suppliers(admin, building):
+    async def rank_suppliers(work_type="Plumbing"):
         return (await admin.get("/suppliers/ranking", workType=work_type, buildingId=building["id"]))["items"]
 
-    return rank
+    return rank_suppliers
 
 
 @pytest.fixture
@@ -38,62 +38,62 @@ def get_ids(suppliers):
     return [supplier["supplierId"] for supplier in suppliers]
 
 
-async def test_matching_trade_outranks_history(rank, add_offer, second, create_linked_supplier):
+async def test_matching_trade_outranks_history(rank_suppliers, add_offer, second, create_linked_supplier):
     lift_supplier = await create_linked_supplier(trade="Lift", company="Zanetti")
     await add_offer(second)
 
-    assert get_ids(await rank(" LIFT ")) == [lift_supplier.id, second.id]
+    assert get_ids(await rank_suppliers(" LIFT ")) == [lift_supplier.id, second.id]
 
 
-async def test_acceptance_rate_outranks_reply_time(rank, add_offer, first, second):
+async def test_acceptance_rate_outranks_reply_time(rank_suppliers, add_offer, first, second):
     await add_offer(first, reply_minutes=9)
     await add_offer(second, reply_minutes=1)
     await add_offer(second, "decline", reply_minutes=1)
 
-    assert get_ids(await rank()) == [first.id, second.id]
+    assert get_ids(await rank_suppliers()) == [first.id, second.id]
 
 
-async def test_median_reply_time_breaks_a_tie(rank, add_offer, first, second):
+async def test_median_reply_time_breaks_a_tie(rank_suppliers, add_offer, first, second):
     for reply_minutes in (2, 2, 60):
         await add_offer(first, reply_minutes=reply_minutes)
     await add_offer(second, reply_minutes=5)
 
-    assert get_ids(await rank()) == [first.id, second.id]
+    assert get_ids(await rank_suppliers()) == [first.id, second.id]
 
 
-async def test_earlier_job_at_the_building_breaks_a_tie(admin, rank, add_offer, first, second):
+async def test_earlier_job_at_the_building_breaks_a_tie(admin, rank_suppliers, add_offer, first, second):
     await add_offer(first)
     await add_offer(second, job_building=await admin.create_building())
 
-    assert get_ids(await rank()) == [first.id, second.id]
+    assert get_ids(await rank_suppliers()) == [first.id, second.id]
 
 
-async def test_fewer_active_jobs_break_a_tie(rank, add_offer, first, second):
+async def test_fewer_active_jobs_break_a_tie(rank_suppliers, add_offer, first, second):
     await add_offer(first)
     await add_offer(second, stays_active=True)
 
-    assert get_ids(await rank()) == [first.id, second.id]
+    assert get_ids(await rank_suppliers()) == [first.id, second.id]
 
 
-async def test_unavailable_supplier_ranks_last(rank, create_linked_supplier):
+async def test_unavailable_supplier_ranks_last(rank_suppliers, create_linked_supplier):
     unavailable = await create_linked_supplier(unavailableUntil="2027-01-11T00:00:00Z")
     other_trade = await create_linked_supplier(trade="Lift")
 
-    assert get_ids(await rank()) == [other_trade.id, unavailable.id]
+    assert get_ids(await rank_suppliers()) == [other_trade.id, unavailable.id]
 
 
-async def test_unavailability_ends_by_itself(rank, create_linked_supplier, clock):
+async def test_unavailability_ends_by_itself(rank_suppliers, create_linked_supplier, clock):
     await create_linked_supplier(unavailableUntil="2027-01-11T00:00:00Z")
     clock.advance_time(days=1)
 
-    assert (await rank())[0]["unavailableUntil"] is None
+    assert (await rank_suppliers())[0]["unavailableUntil"] is None
 
 
-async def test_reasons_state_the_history(rank, add_offer, supplier):
+async def test_reasons_state_the_history(rank_suppliers, add_offer, supplier):
     await add_offer(supplier, stays_active=True)
     await add_offer(supplier, "decline")
 
-    assert (await rank())[0]["reasons"] == [
+    assert (await rank_suppliers())[0]["reasons"] == [
         "replies in 3 min",
         "accepted 1 of 2",
         "knows this building",
@@ -101,8 +101,8 @@ async def test_reasons_state_the_history(rank, add_offer, supplier):
     ]
 
 
-async def test_supplier_without_history_has_no_reasons(rank, supplier):
-    assert (await rank())[0]["reasons"] == []
+async def test_supplier_without_history_has_no_reasons(rank_suppliers, supplier):
+    assert (await rank_suppliers())[0]["reasons"] == []
 
 
 async def test_another_administrators_history_is_not_used(create_admin, add_offer, supplier):
@@ -113,7 +113,7 @@ async def test_another_administrators_history_is_not_used(create_admin, add_offe
     assert (await other_admin.get("/suppliers/ranking"))["items"][0]["reasons"] == []
 
 
-async def test_invited_supplier_is_not_ranked(admin, rank):
+async def test_invited_supplier_is_not_ranked(admin, rank_suppliers):
     await admin.post("/suppliers", email="not.registered@example.com", trade="Plumbing")
 
-    assert await rank() == []
+    assert await rank_suppliers() == []

@@ -11,7 +11,9 @@ TIMEOUT_SECONDS = 20
 
 async def wait_until(condition):
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not condition():  # noqa: ASYNC110
+        while True:
+            if condition():
+                return
             await asyncio.sleep(0.01)
 
 

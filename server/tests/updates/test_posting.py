@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from dev.sample_files import draw_pipe_photo, render_duvri
-from tests.support.sockets import connect_events, receive_event
+from tests.support.sockets import receive_event
 
 PHOTO = draw_pipe_photo(is_leaking=True, size=(64, 48))
 CONTENTS = {"photo": PHOTO, "document": render_duvri()}
@@ -124,10 +124,8 @@ async def test_the_administrator_is_notified(admin, supplier, active_job, inbox)
     assert push.body.endswith("The valve arrives at 9.")
 
 
-async def test_the_administrator_is_told_to_refetch_the_timeline(admin, supplier, active_job, server_address):
-    async with connect_events(server_address, admin.token) as socket:
-        await receive_event(socket, "ready")
-
+async def test_the_administrator_is_told_to_refetch_the_timeline(admin, supplier, active_job, open_socket):
+    async with open_socket(admin) as socket:
         await supplier.post_action(active_job, "updates", status="done")
 
         event = await receive_event(socket, "change")

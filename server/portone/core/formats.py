@@ -1,10 +1,8 @@
-"""Formats the values that notifications quote."""
+"""Formats the values that notifications and the job report print."""
 
 from datetime import datetime, timedelta
 
 from portone.core.clock import ROME
-
-MAX_PUSH_BODY_LENGTH = 300
 
 
 def format_time(time: datetime) -> str:
@@ -22,8 +20,3 @@ def format_duration(duration: timedelta) -> str:
 def format_euros(cents: int) -> str:
     euros, remainder = divmod(abs(cents), 100)
     return f"{'−' if cents < 0 else ''}€{euros:,}.{remainder:02}"
-
-
-def shorten_push_body(text: str) -> str:
-    line = " ".join(text.split())
-    return line if len(line) <= MAX_PUSH_BODY_LENGTH else line[: MAX_PUSH_BODY_LENGTH - 1] + "…"
