@@ -1,5 +1,5 @@
-import { expect, test } from './support';
-import { fillFields, openTab, revokeSession, signOut } from './support/accounts';
+import { expect, fillFields, getButton, getHeading, openTab, test } from './support';
+import { revokeSession, signOut } from './support/accounts';
 
 test('a new supplier chooses a role and stays signed in after a restart', async ({ arrange, openPhone }) => {
   const phone = await openPhone({ email: arrange.createEmail('paolo') });
@@ -8,7 +8,7 @@ test('a new supplier chooses a role and stays signed in after a restart', async 
   await page.getByRole('radio', { name: 'Supplier' }).click();
   await fillFields(page, { 'Your name': 'Paolo Riva', Company: 'Elettrica Riva' });
   await page.getByRole('radio', { name: 'Electrical' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await getButton(page, 'Continue').click();
   await expect(page.getByText(/^No jobs yet/)).toBeVisible();
   await phone.restart();
 
@@ -22,13 +22,13 @@ test('an unreachable server shows the retry message, and retrying signs in', asy
   const { page } = phone;
   await page.route('**/auth/google', (route) => route.abort(), { times: 1 });
 
-  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await getButton(page, 'Continue with Google').click();
   await fillFields(page, { 'Another e-mail address': admin.email });
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toContainText('Check your connection and try again.');
   await phone.signIn(admin.email);
 
-  await expect(page.getByRole('heading', { name: 'Jobs', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Jobs')).toBeVisible();
 });
 
 test('a 401 returns to Sign-in', async ({ arrange, openPhone }) => {
@@ -39,7 +39,7 @@ test('a 401 returns to Sign-in', async ({ arrange, openPhone }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+  await expect(getButton(page, 'Continue with Google')).toBeVisible();
 });
 
 test('sign-out revokes the session', async ({ arrange, openPhone }) => {
@@ -63,7 +63,7 @@ test('the next account on the phone sees none of the cached data', async ({ arra
 
   await phone.signIn((await arrange.createAdmin()).email);
 
-  await expect(page.getByRole('heading', { name: 'Jobs', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Jobs')).toBeVisible();
   await expect(page.getByText('Condominio Aurora')).toBeHidden();
 });
 
@@ -72,9 +72,9 @@ test('an edited profile is saved on the server', async ({ arrange, openPhone }) 
   const { page } = await openPhone(admin);
   await openTab(page, 'Profile');
 
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await getButton(page, 'Edit profile').click();
   await fillFields(page, { 'Studio name (optional)': 'Studio Bianchi & Neri', 'Phone (optional)': '' });
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await getButton(page, 'Save changes').click();
 
   await expect(page.getByText('No phone number yet')).toBeVisible();
   expect(await admin.api.get('/me')).toMatchObject({ company: 'Studio Bianchi & Neri', phone: null });

@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { fillFields, openTab } from './support/accounts';
+import { expect, fillFields, getButton, openTab, test } from './support';
 
 const ADDRESS = {
   Name: 'Palazzo Verdi',
@@ -14,27 +13,27 @@ test('a new building opens, and is in the list after going back', async ({ arran
   await openTab(page, 'Buildings');
   await expect(page.getByText('No buildings yet')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Add building' }).click();
+  await getButton(page, 'Add building').click();
   await fillFields(page, ADDRESS);
-  await page.getByRole('button', { name: 'Save building' }).click();
+  await getButton(page, 'Save building').click();
 
   await expect(page.getByText('00198 Roma (RM)')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
   await expect(page.getByRole('button', { name: /Palazzo Verdi.*No DUVRI/ })).toBeVisible();
 });
 
 test('a save that fails offline keeps the form, and succeeds after reconnecting', async ({ arrange, openPhone }) => {
   const phone = await openPhone(await arrange.createAdmin());
   const { page } = phone;
-  await page.getByRole('button', { name: 'Add building' }).click();
+  await getButton(page, 'Add building').click();
   await fillFields(page, ADDRESS);
   await phone.goOffline();
 
-  await page.getByRole('button', { name: 'Save building' }).click();
+  await getButton(page, 'Save building').click();
   await expect(page.getByRole('alert')).toContainText('Check your connection');
   await phone.goOnline();
   await expect(page.getByRole('status').filter({ hasText: 'Offline.' })).toBeHidden();
-  await page.getByRole('button', { name: 'Save building' }).click();
+  await getButton(page, 'Save building').click();
 
   await expect(page.getByText('00198 Roma (RM)')).toBeVisible();
 });
@@ -60,9 +59,9 @@ test('an edited building shows its new name', async ({ arrange, openPhone }) => 
   await openTab(page, 'Buildings');
   await page.getByText('Condominio Aurora').click();
 
-  await page.getByRole('button', { name: 'Edit building' }).click();
+  await getButton(page, 'Edit building').click();
   await fillFields(page, { Name: 'Condominio Alba' });
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await getButton(page, 'Save changes').click();
 
   await expect(page.getByRole('heading', { name: 'Condominio Alba' })).toBeVisible();
 });
@@ -74,8 +73,8 @@ test('a deleted building leaves the list', async ({ arrange, openPhone }) => {
   await openTab(page, 'Buildings');
   await page.getByText('Condominio Aurora').click();
 
-  await page.getByRole('button', { name: 'Delete building' }).click();
-  await page.getByRole('button', { name: 'Yes, delete' }).click();
+  await getButton(page, 'Delete building').click();
+  await getButton(page, 'Yes, delete').click();
 
   await expect(page.getByRole('heading', { name: 'No buildings yet' })).toBeVisible();
 });

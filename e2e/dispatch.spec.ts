@@ -1,16 +1,17 @@
-import { createPhoto, expect, test } from './support';
-import { fillFields, openTab } from './support/accounts';
 import {
-  addBackups,
   addPhotos,
-  createStudio,
-  DAMAGE,
-  fillJob,
+  createPhoto,
+  expect,
+  fillFields,
   getButton,
-  getDamageField,
+  getNotification,
+  getVisibleText,
+  openTab,
   silenceLiveEvents,
-} from './support/dispatch';
-import { getJobCard, getVisibleText } from './support/jobs';
+  test,
+} from './support';
+import { addBackups, createStudio, DAMAGE, fillJob, getDamageField } from './support/dispatch';
+import { getJobCard } from './support/jobs';
 
 /** Counts in the page itself, so that no tap of the test goes unrecorded. */
 async function recordInput(page) {
@@ -60,7 +61,7 @@ test('a new administrator sends an urgent job, and the supplier accepts it, with
   await getButton(page, 'Send to Idraulica Ferri').click();
   await expect(getVisibleText(page, 'Waiting for a reply')).toBeVisible();
 
-  await expect(supplierPage.getByRole('status', { name: 'New notification' })).toContainText('Urgent job: Plumbing');
+  await expect(getNotification(supplierPage)).toContainText('Urgent job: Plumbing');
   await expect(supplierPage.getByRole('heading', { name: 'Offered' })).toBeVisible();
   const card = getJobCard(supplierPage).filter({ hasText: DAMAGE, hasNotText: 'Urgent job:' });
   await expect(card).toContainText('Via Solferino 18, Milano');
@@ -110,7 +111,7 @@ test('on a Sunday night the first supplier times out, the second declines and th
     .poll(async () => (await readMail(admin.email)).map(({ subject }) => subject))
     .toEqual(expect.arrayContaining(['No reply from Idraulica Ferri on job 1', 'Termoidraulica Gallo declined job 1']));
 
-  await expect(page.getByRole('status', { name: 'New notification' })).toBeHidden();
+  await expect(getNotification(page)).toBeHidden();
   await getButton(page, 'Back').click();
   await expect(getJobCard(page).filter({ hasText: 'Urgent' })).toHaveText([/Tubi Russo, arriving by/]);
 });

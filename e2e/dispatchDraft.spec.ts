@@ -1,17 +1,6 @@
-import { createPhoto, expect, test } from './support';
+import { addPhotos, createPhoto, expect, getButton, getVisibleText, silenceLiveEvents, test } from './support';
 import { signOut } from './support/accounts';
-import {
-  addBackups,
-  addPhotos,
-  createStudio,
-  DAMAGE,
-  dropNextJobResponse,
-  fillJob,
-  getButton,
-  getDamageField,
-  silenceLiveEvents,
-} from './support/dispatch';
-import { getVisibleText } from './support/jobs';
+import { addBackups, createStudio, DAMAGE, dropNextJobResponse, fillJob, getDamageField } from './support/dispatch';
 
 /** Opens the app on a connection where neither live events nor job lookups reveal that a job exists. */
 async function openPhoneWithoutConfirmation(openPhone, admin) {

@@ -1,5 +1,5 @@
-import { expect, test } from './support';
-import { getJobCard, getVisibleText } from './support/jobs';
+import { expect, getButton, getNotification, getVisibleText, test, waitUntilCached } from './support';
+import { getJobCard } from './support/jobs';
 
 const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift shaft.';
 
@@ -15,7 +15,7 @@ test('acceptance check 2, job offer: the supplier is notified and sees the job u
 
   await arrange.createOfferedJob({ admin, supplier });
 
-  await expect(page.getByRole('status', { name: 'New notification' })).toContainText(/urgent/i);
+  await expect(getNotification(page)).toContainText(/urgent/i);
   await expect(page.getByRole('heading', { name: 'Offered' })).toBeVisible();
   const card = getJobCard(page).filter({ hasText: 'Via Saragozza 42, Bologna' });
   await expect(card).toContainText(DAMAGE);
@@ -29,14 +29,14 @@ test('acceptance check 3, decline without reason: submitting is blocked and the 
 }) => {
   const { supplier, job } = await arrange.createOfferedJob();
   const { page } = await openPhone(supplier);
-  await page.getByRole('button', { name: 'View offer' }).click();
+  await getButton(page, 'View offer').click();
 
-  await page.getByRole('button', { name: 'Decline', exact: true }).click();
+  await getButton(page, 'Decline').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('   ');
 
-  await expect(page.getByRole('button', { name: 'Decline job' })).toBeDisabled();
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Accept job' })).toBeEnabled();
+  await expect(getButton(page, 'Decline job')).toBeDisabled();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Accept job')).toBeEnabled();
   expect((await supplier.api.get(`/jobs/${job.id}`)).status).toBe('offered');
 });
 
@@ -47,11 +47,11 @@ test('the administrator follows an offer live from sent to accepted', async ({ a
   await getJobCard(adminPage).click();
   await expect(adminPage.getByRole('listitem', { name: 'Seen, not yet' })).toBeVisible();
 
-  await supplierPage.getByRole('button', { name: 'View offer' }).click();
+  await getButton(supplierPage, 'View offer').click();
   await expect(adminPage.getByRole('listitem', { name: 'Seen, done' })).toBeVisible();
 
   await supplierPage.getByRole('radio', { name: '30 min' }).click();
-  await supplierPage.getByRole('button', { name: 'Accept job' }).click();
+  await getButton(supplierPage, 'Accept job').click();
   await expect(adminPage.getByRole('listitem', { name: 'Accepted, done' })).toBeVisible();
   await expect(getVisibleText(adminPage, /^Arriving by/)).toBeVisible();
 });
@@ -59,9 +59,9 @@ test('the administrator follows an offer live from sent to accepted', async ({ a
 test('accepting shows the address, damage, type of work and access notes', async ({ arrange, openPhone }) => {
   const { supplier } = await arrange.createOfferedJob();
   const { page } = await openPhone(supplier);
-  await page.getByRole('button', { name: 'View offer' }).click();
+  await getButton(page, 'View offer').click();
 
-  await page.getByRole('button', { name: 'Accept job' }).click();
+  await getButton(page, 'Accept job').click();
 
   await expect(page.getByRole('heading', { name: 'Job accepted' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Plumbing' })).toBeVisible();
@@ -74,32 +74,32 @@ test('a declined job stays at the top of the administrator’s list with its rea
   const { admin, supplier } = await arrange.createOfferedJob();
   const { page: adminPage } = await openPhone(admin);
   const { page: supplierPage } = await openPhone(supplier);
-  await supplierPage.getByRole('button', { name: 'View offer' }).click();
+  await getButton(supplierPage, 'View offer').click();
 
-  await supplierPage.getByRole('button', { name: 'Decline', exact: true }).click();
+  await getButton(supplierPage, 'Decline').click();
   await supplierPage.getByRole('radio', { name: 'Too far away' }).click();
-  await supplierPage.getByRole('button', { name: 'Decline job' }).click();
+  await getButton(supplierPage, 'Decline job').click();
 
   await expect(supplierPage.getByRole('heading', { name: 'Completed' })).toBeVisible();
   await expect(adminPage.getByText('Idraulica Ferri declined: Too far away')).toBeVisible();
   await expect(adminPage.getByRole('radio', { name: 'Needs you 1' })).toBeVisible();
-  await expect(adminPage.getByRole('button', { name: 'Offer to another supplier' })).toBeVisible();
+  await expect(getButton(adminPage, 'Offer to another supplier')).toBeVisible();
 });
 
 test('cancelling a job explains itself on the supplier’s open offer', async ({ arrange, openPhone }) => {
   const { admin, supplier } = await arrange.createOfferedJob();
   const { page: adminPage } = await openPhone(admin);
   const { page: supplierPage } = await openPhone(supplier);
-  await supplierPage.getByRole('button', { name: 'View offer' }).click();
+  await getButton(supplierPage, 'View offer').click();
   await getJobCard(adminPage).click();
 
-  await adminPage.getByRole('button', { name: 'Cancel job' }).click();
+  await getButton(adminPage, 'Cancel job').click();
   await adminPage.getByRole('radio', { name: 'Solved another way' }).click();
-  await adminPage.getByRole('button', { name: 'Yes, cancel job' }).click();
+  await getButton(adminPage, 'Yes, cancel job').click();
 
   await expect(getVisibleText(adminPage, 'Job cancelled')).toBeVisible();
   await expect(supplierPage.getByText('The administrator cancelled this job: Solved another way')).toBeVisible();
-  await expect(supplierPage.getByRole('button', { name: 'Accept job' })).toBeHidden();
+  await expect(getButton(supplierPage, 'Accept job')).toBeHidden();
 });
 
 test('the administrator’s open job moves on to the backup supplier', async ({ arrange, openPhone }) => {
@@ -124,7 +124,7 @@ test('search ignores accents and covers finished jobs', async ({ arrange, openPh
   await admin.api.post(`/jobs/${job.id}/cancel`);
   const { page } = await openPhone(admin);
 
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await getButton(page, 'Search').click();
   await page.getByRole('searchbox', { name: 'Search jobs' }).fill('forli');
 
   await expect(getJobCard(page, 'Palazzo Saffi')).toBeVisible();
@@ -137,8 +137,7 @@ test('cached jobs open after an offline restart', async ({ arrange, openPhone })
   const { page } = phone;
   await getJobCard(page).click();
   await expect(page.getByText('Keys with the caretaker')).toBeVisible();
-  // The read cache is written at most once a second.
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('Keys with the caretaker'));
+  await waitUntilCached(page, 'Keys with the caretaker');
 
   await phone.goOffline();
   await phone.restart();

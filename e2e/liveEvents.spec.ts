@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { openTab } from './support/accounts';
+import { expect, getButton, getNotification, openTab, test, waitUntilCached } from './support';
 
 test('a push message shows a banner that opens the job', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
@@ -12,12 +11,11 @@ test('a push message shows a banner that opens the job', async ({ arrange, openP
   await openTab(page, 'Profile');
 
   await arrange.createOfferedJob({ admin, supplier });
-  await page
-    .getByRole('status', { name: 'New notification' })
+  await getNotification(page)
     .getByRole('button', { name: /Aurora/ })
     .click();
 
-  await expect(page.getByRole('button', { name: 'Accept job' })).toBeVisible();
+  await expect(getButton(page, 'Accept job')).toBeVisible();
 });
 
 test('a dropped socket reconnects and refetches what it missed', async ({ arrange, openPhone }) => {
@@ -72,7 +70,7 @@ test('a cached Jobs tab renders while the server is stalled', async ({ arrange, 
   const { admin } = await arrange.createOfferedJob();
   const phone = await openPhone(admin);
   const { page } = phone;
-  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('Condominio Aurora')));
+  await waitUntilCached(page, 'Condominio Aurora');
   await page.route(/\/(jobs|me)\b/, () => undefined);
 
   await phone.restart();

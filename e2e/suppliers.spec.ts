@@ -1,12 +1,11 @@
-import { expect, test } from './support';
-import { fillFields, openTab } from './support/accounts';
+import { expect, fillFields, getButton, openTab, test } from './support';
 
 async function inviteSupplier(page, email, trade) {
   await openTab(page, 'Suppliers');
-  await page.getByRole('button', { name: 'Add supplier' }).click();
+  await getButton(page, 'Add supplier').click();
   await fillFields(page, { 'E-mail address': email });
   await page.getByRole('radio', { name: trade }).click();
-  await page.getByRole('button', { name: 'Send invitation' }).click();
+  await getButton(page, 'Send invitation').click();
 }
 
 test('an invited supplier becomes active, without a refresh, on joining', async ({ arrange, openPhone }) => {
@@ -65,8 +64,8 @@ test('a supplier with an open job cannot be removed', async ({ arrange, openPhon
   await openTab(page, 'Suppliers');
   await page.getByText('1 active job').click();
 
-  await page.getByRole('button', { name: 'Remove supplier' }).click();
-  await page.getByRole('button', { name: 'Yes, remove' }).click();
+  await getButton(page, 'Remove supplier').click();
+  await getButton(page, 'Yes, remove').click();
 
   await expect(page.getByRole('alert')).toContainText('You still have an open job together.');
 });
@@ -78,7 +77,7 @@ test('a supplier removes an administrator', async ({ arrange, openPhone }) => {
   await page.getByRole('button', { name: 'Administrators' }).click();
 
   await page.getByRole('button', { name: 'Remove Studio Bianchi' }).click();
-  await page.getByRole('button', { name: 'Yes, remove' }).click();
+  await getButton(page, 'Yes, remove').click();
 
   await expect(page.getByText('No administrators yet')).toBeVisible();
   expect(await admin.api.get('/suppliers')).toMatchObject({ items: [] });

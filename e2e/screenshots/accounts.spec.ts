@@ -1,9 +1,18 @@
-import { captureScreen, expect, test } from '../support';
-import { fillFields, LONG_COMPANY_NAME, openTab, revokeSession } from '../support/accounts';
+import {
+  captureScreen,
+  expect,
+  fillFields,
+  getButton,
+  getNotification,
+  LONG_COMPANY_NAME,
+  openTab,
+  test,
+} from '../support';
+import { revokeSession } from '../support/accounts';
 
 test('sign-in', async ({ openPhone }) => {
   const { page } = await openPhone();
-  const signInButton = page.getByRole('button', { name: 'Continue with Google' });
+  const signInButton = getButton(page, 'Continue with Google');
   await expect(signInButton).toBeVisible();
   await captureScreen(page, 'account-sign-in');
 
@@ -30,7 +39,7 @@ test('onboarding', async ({ arrange, openPhone }) => {
   await captureScreen(page, 'account-onboarding-administrator');
 
   await page.getByRole('radio', { name: 'Supplier' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await getButton(page, 'Continue').click();
   await page.getByText('Choose your trade.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'account-onboarding-supplier-errors');
 });
@@ -81,8 +90,8 @@ test('profile with long names', async ({ arrange, openPhone }) => {
   await expect(page.getByText('No administrators yet')).toBeVisible();
   await captureScreen(page, 'account-administrators-empty');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Edit profile').click();
   await captureScreen(page, 'account-edit-profile');
 });
 
@@ -93,7 +102,7 @@ test('incoming notification', async ({ arrange, openPhone }) => {
   await Promise.all([page.waitForResponse('**/me/push-token'), signIn(supplier.email)]);
   await openTab(page, 'Profile');
   await arrange.createOfferedJob({ admin, supplier });
-  await expect(page.getByRole('status', { name: 'New notification' })).toBeVisible();
+  await expect(getNotification(page)).toBeVisible();
   await captureScreen(page, 'shell-incoming-notification');
 });
 

@@ -1,8 +1,4 @@
-import { captureScreen, createPdf, expect, test } from '../support';
-import { fillFields, openTab } from '../support/accounts';
-
-const LONG_NAME =
-  'Supercondominio Residenza dei Giardini di Porta Nuova e delle Antiche Mura Spagnole, scale A, B, C e autorimessa comune';
+import { captureScreen, createPdf, expect, fillFields, getButton, LONG_BUILDING_NAME, openTab, test } from '../support';
 
 test('first building', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createAdmin());
@@ -10,24 +6,24 @@ test('first building', async ({ arrange, openPhone }) => {
   await expect(page.getByText('No buildings yet')).toBeVisible();
   await captureScreen(page, 'buildings-empty');
 
-  await page.getByRole('button', { name: 'Add building' }).click();
+  await getButton(page, 'Add building').click();
   await captureScreen(page, 'building-form');
 
   await fillFields(page, { Name: 'Condominio Aurora', 'Street and number': 'Via Solferino 18', Postcode: '201' });
-  await page.getByRole('button', { name: 'Save building' }).click();
+  await getButton(page, 'Save building').click();
   await captureScreen(page, 'building-form-errors');
 
   await page.getByRole('button', { name: 'Close' }).click();
   await captureScreen(page, 'building-form-discard');
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await getButton(page, 'Keep editing').click();
   await expect(page.getByText('Discard your changes?')).toBeHidden();
 
   await fillFields(page, { City: 'Milano', Postcode: '20121', Province: 'MI' });
-  await page.getByRole('button', { name: 'Save building' }).click();
+  await getButton(page, 'Save building').click();
   await expect(page.getByText('Jobs at this building will appear here.')).toBeVisible();
   await captureScreen(page, 'building-detail-new');
 
-  await page.getByRole('button', { name: 'Delete building' }).click();
+  await getButton(page, 'Delete building').click();
   await captureScreen(page, 'building-delete');
 });
 
@@ -43,12 +39,12 @@ test('building list and detail', async ({ arrange, browser, openPhone }) => {
 
   await page.getByRole('button', { name: 'Without DUVRI' }).click();
   await captureScreen(page, 'buildings-without-duvri');
-  await page.getByRole('button', { name: 'Show all' }).click();
+  await getButton(page, 'Show all').click();
 
   await page.getByRole('searchbox', { name: 'Search buildings' }).fill('Torino');
   await expect(page.getByText('No results')).toBeVisible();
   await captureScreen(page, 'buildings-no-results');
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await getButton(page, 'Clear search').click();
 
   await page.getByRole('button', { name: /Condominio Aurora.*DUVRI on file/ }).click();
   await expect(page.getByText(/^Approved in/)).toBeVisible();
@@ -56,22 +52,22 @@ test('building list and detail', async ({ arrange, browser, openPhone }) => {
   await page.getByText('A building with jobs can’t be deleted.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'building-detail-jobs');
 
-  await page.getByRole('button', { name: 'Edit building' }).click();
+  await getButton(page, 'Edit building').click();
   await captureScreen(page, 'building-form-edit');
 });
 
 test('building with long names', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   await arrange.createBuilding(admin, {
-    name: LONG_NAME,
+    name: LONG_BUILDING_NAME,
     street: 'Viale dei Caduti della Liberazione e della Resistenza 118/B',
     city: 'San Valentino in Abruzzo Citeriore',
   });
   const { page } = await openPhone(admin);
   await openTab(page, 'Buildings');
-  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await expect(page.getByText(LONG_BUILDING_NAME)).toBeVisible();
   await captureScreen(page, 'buildings-long-names');
-  await page.getByText(LONG_NAME).click();
+  await page.getByText(LONG_BUILDING_NAME).click();
   await captureScreen(page, 'building-detail-long-names');
 });
 
@@ -87,6 +83,6 @@ test('building list while loading and after an error', async ({ arrange, openPho
   await page.route('**/buildings?*', (route) => route.abort());
   await phone.restart();
   await openTab(page, 'Buildings');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'buildings-error');
 });

@@ -1,24 +1,21 @@
-import { captureScreen, createPdf, createPhoto, expect, test } from '../support';
-import { openTab } from '../support/accounts';
 import {
-  addBackups,
   addPhotos,
-  createStudio,
-  dropNextJobResponse,
-  fillJob,
+  captureAt,
+  captureScreen,
+  createPdf,
+  createPhoto,
+  expect,
   getButton,
-  getDamageField,
-} from '../support/dispatch';
-import { getJobCard, getVisibleText } from '../support/jobs';
-import { LONG_BUILDING_NAME, stallRequests } from '../support/site';
-
-const LONG_COMPANY =
-  'Impresa Termoidraulica Fratelli Castelnuovo-Tedeschi di Gianfrancesco e Pierdomenico Castelnuovo-Tedeschi & C. S.n.c.';
-
-async function captureAt(page, locator, name) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, name);
-}
+  getVisibleText,
+  LONG_BUILDING_NAME,
+  LONG_COMPANY_NAME,
+  openTab,
+  stallRequests,
+  test,
+  WITHOUT_NOTIFICATIONS,
+} from '../support';
+import { addBackups, createStudio, dropNextJobResponse, fillJob, getDamageField } from '../support/dispatch';
+import { getJobCard } from '../support/jobs';
 
 /** A studio in which two plumbers have a reply history, and the third is unavailable. */
 async function createStudioWithHistory({ arrange, browser, clock }) {
@@ -57,12 +54,12 @@ test('new job', async ({ arrange, browser, clock, openPhone }) => {
 
   await fillJob(page);
   await getDamageField(page).blur();
-  await captureAt(page, page.getByRole('radio', { name: 'Urgent' }), 'new-job');
+  await captureAt(page.getByRole('radio', { name: 'Urgent' }), 'new-job');
   await getButton(page, 'See all suppliers').click();
   await captureScreen(page, 'new-job-supplier-picker');
   await page.getByRole('dialog').getByRole('radio', { name: 'Idraulica Ferri' }).click();
   await addBackups(page, ['Termoidraulica Gallo', 'Tubi Russo']);
-  await captureAt(page, page.getByRole('radio', { name: '5 min' }), 'new-job-backups');
+  await captureAt(page.getByRole('radio', { name: '5 min' }), 'new-job-backups');
   await getButton(page, 'Change backup suppliers').click();
   await captureScreen(page, 'new-job-backup-picker');
   await getButton(page, 'Done').click();
@@ -79,7 +76,7 @@ test('new job with photos', async ({ arrange, browser, openPhone }) => {
   await captureScreen(page, 'photos-source');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await addPhotos(page, await Promise.all([0, 1, 2, 3].map((index) => createPhoto(browser, index))));
-  await captureAt(page, getButton(page, 'Photo 2 of 4'), 'new-job-photos');
+  await captureAt(getButton(page, 'Photo 2 of 4'), 'new-job-photos');
   await getButton(page, 'Photo 2 of 4').click();
   await captureScreen(page, 'photos-viewer');
   await page.getByRole('img', { name: 'Photo 2' }).dblclick({ delay: 20 });
@@ -124,9 +121,9 @@ test('new job before its data exists', async ({ arrange, openPhone }) => {
   const failRanking = await stallRequests(page, '**/suppliers/ranking*');
 
   await getButton(page, 'New job').click();
-  await captureAt(page, page.getByRole('progressbar'), 'new-job-loading');
+  await captureAt(page.getByRole('progressbar'), 'new-job-loading');
   failRanking();
-  await captureAt(page, getButton(page, 'Retry'), 'new-job-error');
+  await captureAt(getButton(page, 'Retry'), 'new-job-error');
   await page.unroute('**/suppliers/ranking*');
   await getButton(page, 'Retry').click();
   await expect(page.getByText('No supplier has joined yet')).toBeVisible();
@@ -162,9 +159,9 @@ test('reassign', async ({ arrange, browser, clock, openPhone }) => {
 });
 
 test('long names', async ({ arrange, openPhone }) => {
-  const admin = await arrange.createAdmin({ notificationsEnabled: false });
-  const supplier = await arrange.createSupplier(admin, { company: LONG_COMPANY });
-  await arrange.createSupplier(admin, { company: `Nuova ${LONG_COMPANY}`.slice(0, 120), trade: 'Heating' });
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const supplier = await arrange.createSupplier(admin, { company: LONG_COMPANY_NAME });
+  await arrange.createSupplier(admin, { company: `Nuova ${LONG_COMPANY_NAME}`.slice(0, 120), trade: 'Heating' });
   await arrange.createBuilding(admin);
   await arrange.createBuilding(admin, {
     name: LONG_BUILDING_NAME,
@@ -172,9 +169,9 @@ test('long names', async ({ arrange, openPhone }) => {
   });
   const { page } = await openPhone(admin);
   await fillJob(page, LONG_BUILDING_NAME);
-  await captureAt(page, page.getByRole('radio', { name: 'Urgent' }), 'new-job-long-names');
+  await captureAt(page.getByRole('radio', { name: 'Urgent' }), 'new-job-long-names');
   await addBackups(page, ['Nuova Impresa']);
-  await captureAt(page, page.getByRole('radio', { name: '5 min' }), 'new-job-long-names-backups');
+  await captureAt(page.getByRole('radio', { name: '5 min' }), 'new-job-long-names-backups');
   await page.getByRole('button', { name: /^Remove Nuova/ }).click();
   await getButton(page, /^Send to /).click();
   await expect(getVisibleText(page, 'Waiting for a reply')).toBeVisible();
@@ -190,7 +187,7 @@ test('long names', async ({ arrange, openPhone }) => {
 
 test('document viewer', async ({ arrange, browser, openPhone }) => {
   const { admin, supplier, job } = await arrange.createAcceptedJob({
-    admin: await arrange.createAdmin({ notificationsEnabled: false }),
+    admin: await arrange.createAdmin(WITHOUT_NOTIFICATIONS),
   });
   const fileKey = await arrange.uploadFile(supplier, 'document', await createPdf(browser, 'Safety notes.pdf'));
   await supplier.api.post(`/jobs/${job.id}/updates`, {

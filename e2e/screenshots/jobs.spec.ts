@@ -1,26 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import { captureScreen, createPdf, createPhoto, expect, test } from '../support';
-import { getJobCard, getVisibleText, submitSampleStatement } from '../support/jobs';
+import {
+  captureAt,
+  captureScreen,
+  captureWhenVisible,
+  createPdf,
+  createPhoto,
+  expect,
+  getButton,
+  getVisibleText,
+  LONG_BUILDING_NAME,
+  LONG_COMPANY_NAME,
+  stallRequests,
+  test,
+  WITHOUT_NOTIFICATIONS,
+} from '../support';
+import { getJobCard } from '../support/jobs';
+import { addReportLines, SAMPLE_LABOUR, SAMPLE_MATERIAL, submitStatement } from '../support/statements';
 
-const LONG_NAME =
-  'Supercondominio Residenza Giardini di Villa Sant’Ambrogio degli Arcimboldi, scale A-B-C-D e autorimesse interrate ovest';
-const LONG_COMPANY =
-  'Impresa Termoidraulica Fratelli Castelnuovo-Tedeschi di Gianfrancesco e Pierdomenico Castelnuovo-Tedeschi & C. S.n.c.';
-
-// An incoming notification would cover the header.
-const WITHOUT_NOTIFICATIONS = { notificationsEnabled: false };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-async function captureBottom(page, locator, name) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await captureScreen(page, name);
+/** Submits a statement of €137.50. */
+async function submitSampleStatement(scene) {
+  await addReportLines(scene, [SAMPLE_LABOUR, SAMPLE_MATERIAL]);
+  return submitStatement(scene);
 }
 
 /** One administrator and one supplier with a closed, a submitted, an on-site and an offered job. */
@@ -72,7 +73,7 @@ test('administrator: lists and details', async ({ arrange, openPhone }) => {
   await captureWhenVisible(page, 'Show all', 'jobs-admin-on-site');
   await getJobCard(page, 'Residenza dei Tigli').click();
   await captureWhenVisible(page, 'on site now', 'job-admin-on-site');
-  await captureBottom(page, getButton(page, 'Cancel job'), 'job-admin-on-site-actions');
+  await captureAt(getButton(page, 'Cancel job'), 'job-admin-on-site-actions', 'start');
   await getButton(page, 'Back').click();
 
   await page.getByRole('radio', { name: 'Done' }).click();
@@ -101,7 +102,7 @@ test('administrator: an offer and its backups', async ({ arrange, openPhone, clo
   await expect(page.getByRole('heading', { name: 'Earlier offers' })).toBeVisible();
   await clock.advance(11 * 60);
   await captureWhenVisible(page, /^No reply for/, 'job-admin-unanswered');
-  await captureBottom(page, page.getByRole('heading', { name: 'Earlier offers' }), 'job-admin-earlier-offers');
+  await captureAt(page.getByRole('heading', { name: 'Earlier offers' }), 'job-admin-earlier-offers', 'start');
 
   const { items } = await backup.api.get('/jobs');
   await backup.api.post(`/jobs/${items[0].id}/accept`, { arrivalMinutes: 30 });
@@ -142,7 +143,7 @@ test('supplier: lists and details', async ({ arrange, openPhone }) => {
   const phone = await openPhone(supplier);
   const { page } = phone;
   await captureWhenVisible(page, 'View offer', 'jobs-supplier');
-  await captureBottom(page, page.getByRole('heading', { name: 'Completed' }), 'jobs-supplier-completed');
+  await captureAt(page.getByRole('heading', { name: 'Completed' }), 'jobs-supplier-completed', 'start');
 
   await getJobCard(page, 'Casa Navigli').click();
   await captureWhenVisible(page, /^Approved · /, 'job-supplier-closed');
@@ -188,7 +189,7 @@ test('supplier: from offer to active job', async ({ arrange, openPhone, browser 
 
   await getButton(page, 'Go to job').click();
   await captureWhenVisible(page, 'Scan to check in', 'job-supplier-active');
-  await captureBottom(page, page.getByRole('button', { name: 'Work report' }), 'job-supplier-active-sections');
+  await captureAt(page.getByRole('button', { name: 'Work report' }), 'job-supplier-active-sections', 'start');
   await page.getByRole('button', { name: 'Arriving by' }).click();
   await captureWhenVisible(page, 'Update estimate', 'job-supplier-arrival-sheet');
 });
@@ -216,14 +217,14 @@ test('supplier: an offer with a deadline', async ({ arrange, openPhone, clock })
 });
 
 test('long names', async ({ arrange, openPhone }) => {
-  const admin = await arrange.createAdmin({ displayName: LONG_NAME, company: LONG_COMPANY });
-  const supplier = await arrange.createSupplier(admin, { displayName: LONG_NAME, company: LONG_COMPANY });
-  const building = await arrange.createBuilding(admin, { name: LONG_NAME, street: LONG_NAME });
-  await arrange.createOfferedJob({ admin, supplier, building, job: { workType: LONG_COMPANY } });
+  const admin = await arrange.createAdmin({ displayName: LONG_BUILDING_NAME, company: LONG_COMPANY_NAME });
+  const supplier = await arrange.createSupplier(admin, { displayName: LONG_BUILDING_NAME, company: LONG_COMPANY_NAME });
+  const building = await arrange.createBuilding(admin, { name: LONG_BUILDING_NAME, street: LONG_BUILDING_NAME });
+  await arrange.createOfferedJob({ admin, supplier, building, job: { workType: LONG_COMPANY_NAME } });
 
   const { page: adminPage } = await openPhone(admin);
   await captureWhenVisible(adminPage, 'Sent to', 'jobs-admin-long-names');
-  await getJobCard(adminPage, LONG_NAME).click();
+  await getJobCard(adminPage, LONG_BUILDING_NAME).click();
   await captureWhenVisible(adminPage, 'Waiting for a reply', 'job-admin-long-names');
 
   const { page } = await openPhone(supplier);
@@ -239,17 +240,12 @@ test('loading and error', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
   const phone = await openPhone();
   const { page } = phone;
-  let releaseRequests;
-  const requestsReleased = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(/\/jobs(\?|\/counts)/, async (route) => {
-    await requestsReleased;
-    await route.fulfill({ status: 503 });
-  });
+  const failRequests = await stallRequests(page, /\/jobs(\?|\/counts)/);
 
   await phone.signIn(admin.email);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'jobs-loading');
 
-  releaseRequests();
+  failRequests();
   await captureWhenVisible(page, 'Retry', 'jobs-error');
 });

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns';
 
-import { captureScreen, expect, test } from '../support';
-import { fillFields, LONG_COMPANY_NAME, openTab } from '../support/accounts';
+import { captureScreen, expect, fillFields, getButton, LONG_COMPANY_NAME, openTab, test } from '../support';
 
 test('first supplier', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createAdmin());
@@ -9,15 +8,15 @@ test('first supplier', async ({ arrange, openPhone }) => {
   await expect(page.getByText('No suppliers yet')).toBeVisible();
   await captureScreen(page, 'suppliers-empty');
 
-  await page.getByRole('button', { name: 'Add supplier' }).click();
+  await getButton(page, 'Add supplier').click();
   await captureScreen(page, 'supplier-form');
 
-  await page.getByRole('button', { name: 'Send invitation' }).click();
+  await getButton(page, 'Send invitation').click();
   await captureScreen(page, 'supplier-form-errors');
 
   await fillFields(page, { 'E-mail address': 'info@elettrica-riva.example.com' });
   await page.getByRole('radio', { name: 'Electrical' }).click();
-  await page.getByRole('button', { name: 'Send invitation' }).click();
+  await getButton(page, 'Send invitation').click();
   await expect(page.getByText('Has not joined yet')).toBeVisible();
   await captureScreen(page, 'suppliers-invitation-sent');
 
@@ -43,17 +42,17 @@ test('supplier list and detail', async ({ arrange, clock, openPhone }) => {
   await page.getByRole('searchbox', { name: 'Search suppliers' }).fill('Rossi');
   await expect(page.getByText('No results')).toBeVisible();
   await captureScreen(page, 'suppliers-no-results');
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await getButton(page, 'Clear search').click();
 
   await page.getByRole('button', { name: /Idraulica Ferri.*1 active job/ }).click();
   await captureScreen(page, 'supplier-detail');
 
-  await page.getByRole('button', { name: 'Edit supplier' }).click();
+  await getButton(page, 'Edit supplier').click();
   await captureScreen(page, 'supplier-form-edit');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await page.getByRole('button', { name: 'Remove supplier' }).click();
-  await page.getByRole('button', { name: 'Yes, remove' }).click();
+  await getButton(page, 'Remove supplier').click();
+  await getButton(page, 'Yes, remove').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'supplier-remove-refused');
 });

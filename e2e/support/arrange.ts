@@ -14,6 +14,9 @@ import type {
 import { createApiClient, type ApiClient } from './api';
 import type { SampleFile } from './sampleFiles';
 
+/** Profile fields for an account whose notification banner would cover the header. */
+export const WITHOUT_NOTIFICATIONS = { notificationsEnabled: false };
+
 export interface Account {
   id: string;
   email: string;

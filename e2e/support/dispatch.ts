@@ -2,8 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Building } from '../../src/types/api';
 import type { Account, Arranger } from './arrange';
-import type { Phone } from './phone';
-import { chooseFiles, type SampleFile } from './sampleFiles';
+import { getButton } from './controls';
 
 export const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift pit.';
 
@@ -32,10 +31,6 @@ export async function createStudio(arrange: Arranger, notificationsEnabled = tru
   };
 }
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getDamageField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'What is damaged?' });
 }
@@ -47,12 +42,6 @@ export async function fillJob(page: Page, buildingName = 'Condominio Aurora'): P
   await page.getByRole('radio', { name: 'Plumbing', exact: true }).click();
   await getDamageField(page).fill(DAMAGE);
   await expect(getButton(page, /^Send to /)).toBeVisible();
-}
-
-export async function addPhotos(page: Page, photos: SampleFile[]): Promise<void> {
-  await getButton(page, 'Add photos').click();
-  await chooseFiles(page.getByRole('button', { name: 'Choose from gallery' }), photos);
-  await expect(getButton(page, `Remove photo ${photos.length}`)).toBeVisible();
 }
 
 export async function addBackups(page: Page, companies: string[]): Promise<void> {
@@ -75,10 +64,4 @@ export async function dropNextJobResponse(page: Page): Promise<void> {
     },
     { times: 1 },
   );
-}
-
-/** Restarts the app on a socket that never answers, so that its screens go stale. */
-export async function silenceLiveEvents(phone: Phone): Promise<void> {
-  await phone.page.routeWebSocket('**/events', () => undefined);
-  await phone.restart();
 }
