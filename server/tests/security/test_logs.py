@@ -8,10 +8,10 @@ import psycopg
 import pytest
 from httpx import AsyncClient
 
-from benchmarks.faults.deployment import TIMEOUT_SECONDS, ServerProcess, poll_until
-from benchmarks.faults.ports import reserve_port
+from benchmarks.faults.deployment import ServerProcess
 from dev.api_user import DEFAULT_BUILDING, register_user
 from dev.databases import create_scratch_database
+from dev.processes import TIMEOUT_SECONDS, poll_until, reserve_port
 from portone.migrate import upgrade_database
 from tests.support.sockets import connect_events, receive_event
 
