@@ -1,4 +1,4 @@
-import { expect, getButton, getNotification, getVisibleText, test, waitUntilCached } from './support';
+import { expect, fillFields, getButton, getNotification, getVisibleText, test, waitUntilCached } from './support';
 import { getJobCard } from './support/jobs';
 
 const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift shaft.';
@@ -9,8 +9,8 @@ test('acceptance check 2, job offer: the supplier is notified and sees the job u
 }) => {
   const admin = await arrange.createAdmin();
   const supplier = await arrange.createSupplier(admin);
-  const { page, signIn } = await openPhone();
-  await Promise.all([page.waitForResponse('**/me/push-token'), signIn(supplier.email)]);
+  const { page, signInForPush } = await openPhone();
+  await signInForPush(supplier.email);
   await expect(page.getByText('No jobs yet – administrators will assign them here')).toBeVisible();
 
   await arrange.createOfferedJob({ admin, supplier });
@@ -146,4 +146,16 @@ test('cached jobs open after an offline restart', async ({ arrange, openPhone })
   await expect(getVisibleText(page, /^Offline/)).toBeVisible();
   await expect(page.getByText(DAMAGE)).toBeVisible();
   await expect(page.getByText('Keys with the caretaker')).toBeVisible();
+});
+
+test('a phone number added from a waiting offer can be called at once', async ({ arrange, openPhone }) => {
+  const { page } = await openPhone((await arrange.createOfferedJob()).admin);
+  await getJobCard(page).click();
+
+  await getButton(page, 'Add phone number').click();
+  await fillFields(page, { 'Phone (optional)': '051 555 0199' });
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Call Idraulica Ferri').click();
+
+  await expect(page.getByText(/^A phone calls 051 ?555 ?0199/)).toBeVisible();
 });

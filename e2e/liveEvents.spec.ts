@@ -3,11 +3,8 @@ import { expect, getButton, getNotification, openTab, test, waitUntilCached } fr
 test('a push message shows a banner that opens the job', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   const supplier = await arrange.createSupplier(admin);
-  const phone = await openPhone();
-  const { page } = phone;
-  const registration = page.waitForResponse('**/me/push-token');
-  await phone.signIn(supplier.email);
-  await registration;
+  const { page, signInForPush } = await openPhone();
+  await signInForPush(supplier.email);
   await openTab(page, 'Profile');
 
   await arrange.createOfferedJob({ admin, supplier });

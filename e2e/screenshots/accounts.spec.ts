@@ -98,8 +98,8 @@ test('profile with long names', async ({ arrange, openPhone }) => {
 test('incoming notification', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   const supplier = await arrange.createSupplier(admin);
-  const { page, signIn } = await openPhone();
-  await Promise.all([page.waitForResponse('**/me/push-token'), signIn(supplier.email)]);
+  const { page, signInForPush } = await openPhone();
+  await signInForPush(supplier.email);
   await openTab(page, 'Profile');
   await arrange.createOfferedJob({ admin, supplier });
   await expect(getNotification(page)).toBeVisible();

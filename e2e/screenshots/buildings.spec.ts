@@ -1,4 +1,15 @@
-import { captureScreen, createPdf, expect, fillFields, getButton, LONG_BUILDING_NAME, openTab, test } from '../support';
+import {
+  captureScreen,
+  captureWhenVisible,
+  createPdf,
+  expect,
+  fillFields,
+  getButton,
+  getCard,
+  LONG_BUILDING_NAME,
+  openTab,
+  test,
+} from '../support';
 
 test('first building', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createAdmin());
@@ -54,6 +65,16 @@ test('building list and detail', async ({ arrange, browser, openPhone }) => {
 
   await getButton(page, 'Edit building').click();
   await captureScreen(page, 'building-form-edit');
+});
+
+test('building deleted on another device', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin();
+  const building = await arrange.createBuilding(admin);
+  const { page } = await openPhone(admin);
+  await openTab(page, 'Buildings');
+  await getCard(page, building.name).click();
+  await admin.api.delete(`/buildings/${building.id}`);
+  await captureWhenVisible(page, 'This building has been deleted', 'building-detail-deleted');
 });
 
 test('building with long names', async ({ arrange, openPhone }) => {

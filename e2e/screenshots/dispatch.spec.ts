@@ -2,6 +2,7 @@ import {
   addPhotos,
   captureAt,
   captureScreen,
+  captureWhenVisible,
   createPdf,
   createPhoto,
   expect,
@@ -109,6 +110,21 @@ test('new job with a stored draft', async ({ arrange, openPhone }) => {
   await getButton(page, 'Send to Idraulica Ferri').click();
   await expect(page.getByText('Job 1 was sent')).toBeVisible();
   await captureScreen(page, 'new-job-already-sent');
+});
+
+test('new job on a full disk', async ({ arrange, openPhone }) => {
+  const { page } = await openPhone((await createStudio(arrange, false)).admin);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.includes('job-draft')) {
+        throw new DOMException('The storage quota is exceeded.', 'QuotaExceededError');
+      }
+      setItem.call(this, key, value);
+    };
+  });
+  await fillJob(page);
+  await captureWhenVisible(page, 'Draft not saved', 'new-job-not-saved');
 });
 
 test('new job before its data exists', async ({ arrange, openPhone }) => {

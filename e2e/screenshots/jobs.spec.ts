@@ -133,6 +133,17 @@ test('administrator: declined and unanswered offers', async ({ arrange, openPhon
   await captureWhenVisible(page, 'Offer declined', 'job-admin-declined');
 });
 
+test('administrator: offline', async ({ arrange, openPhone }) => {
+  const phone = await openPhone(
+    (await arrange.createAcceptedJob({ admin: await arrange.createAdmin(WITHOUT_NOTIFICATIONS) })).admin,
+  );
+  await expect(getJobCard(phone.page)).toBeVisible();
+  await phone.goOffline();
+  await captureWhenVisible(phone.page, /^Offline/, 'jobs-admin-offline');
+  await getJobCard(phone.page).click();
+  await captureWhenVisible(phone.page, 'Job accepted', 'job-admin-offline');
+});
+
 test('supplier: no jobs', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createSupplier(null));
   await captureWhenVisible(page, 'No jobs yet', 'jobs-supplier-empty');

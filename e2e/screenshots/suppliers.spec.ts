@@ -1,6 +1,17 @@
 import { addDays } from 'date-fns';
 
-import { captureScreen, expect, fillFields, getButton, LONG_COMPANY_NAME, openTab, test } from '../support';
+import {
+  captureScreen,
+  captureWhenVisible,
+  expect,
+  fillFields,
+  getButton,
+  getCard,
+  LONG_COMPANY_NAME,
+  openTab,
+  stallRequests,
+  test,
+} from '../support';
 
 test('first supplier', async ({ arrange, openPhone }) => {
   const { page } = await openPhone(await arrange.createAdmin());
@@ -55,6 +66,26 @@ test('supplier list and detail', async ({ arrange, clock, openPhone }) => {
   await getButton(page, 'Yes, remove').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'supplier-remove-refused');
+});
+
+test('supplier who has left', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin();
+  const supplier = await arrange.createSupplier(admin);
+  const { page } = await openPhone(admin);
+  await openTab(page, 'Suppliers');
+  await getCard(page, 'Idraulica Ferri').click();
+  const { items } = await supplier.api.get('/administrators');
+  await supplier.api.delete(`/administrators/${items[0].id}`);
+  await captureWhenVisible(page, 'No longer in your list', 'supplier-detail-removed');
+});
+
+test('supplier list while loading and after an error', async ({ arrange, openPhone }) => {
+  const { page } = await openPhone((await arrange.createOfferedJob()).admin);
+  const failRequests = await stallRequests(page, '**/suppliers?*');
+  await openTab(page, 'Suppliers');
+  await captureScreen(page, 'suppliers-loading');
+  failRequests();
+  await captureWhenVisible(page, 'Retry', 'suppliers-error');
 });
 
 test('supplier with long names', async ({ arrange, openPhone }) => {

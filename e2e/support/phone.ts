@@ -14,6 +14,8 @@ export interface Phone {
   page: Page;
   /** Signs in through the account chooser. The Sign-in screen must be showing. */
   signIn(email: string): Promise<void>;
+  /** Signs in, and waits until a push message can arrive: the token is registered and the socket is ready. */
+  signInForPush(email: string): Promise<void>;
   /** Fails every request and closes every socket until `goOnline`. */
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
@@ -42,12 +44,18 @@ export async function launchPhone(
 
   // Chromium's offline emulation leaves open sockets connected, so they are routed and closed here.
   let isOffline = false;
+  let hasReceivedEvent = false;
   const sockets: WebSocketRoute[] = [];
   await context.routeWebSocket('**/events', async (socket) => {
     if (isOffline) {
       await socket.close();
     } else {
-      sockets.push(socket, socket.connectToServer());
+      const serverSocket = socket.connectToServer();
+      serverSocket.onMessage((message) => {
+        hasReceivedEvent = true;
+        socket.send(message);
+      });
+      sockets.push(socket, serverSocket);
     }
   });
 
@@ -55,17 +63,24 @@ export async function launchPhone(
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
+  async function signIn(email: string): Promise<void> {
+    const signInButton = page.getByRole('button', { name: 'Continue with Google' });
+    await signInButton.click();
+    const emailField = page.getByRole('textbox', { name: 'Another e-mail address' });
+    await emailField.fill(email);
+    await emailField.press('Enter');
+    await expect(emailField).toBeHidden();
+    await expect(signInButton).toBeHidden();
+  }
+
   return {
     page,
+    signIn,
 
-    async signIn(email) {
-      const signInButton = page.getByRole('button', { name: 'Continue with Google' });
-      await signInButton.click();
-      const emailField = page.getByRole('textbox', { name: 'Another e-mail address' });
-      await emailField.fill(email);
-      await emailField.press('Enter');
-      await expect(emailField).toBeHidden();
-      await expect(signInButton).toBeHidden();
+    async signInForPush(email) {
+      hasReceivedEvent = false;
+      await Promise.all([page.waitForResponse('**/me/push-token'), signIn(email)]);
+      await expect.poll(() => hasReceivedEvent).toBe(true);
     },
 
     async goOffline() {

@@ -27,7 +27,8 @@ export type RootStackParamList = {
   NewJob: { buildingId?: string; supplierId?: string } | undefined;
   ReassignJob: { jobId: string };
   BuildingDetail: { buildingId: string };
-  BuildingForm: { buildingId?: string } | undefined;
+  /** A new building opens after saving, unless `closesOnSave` is set. */
+  BuildingForm: { buildingId?: string; closesOnSave?: boolean } | undefined;
   BuildingQrCode: { buildingId: string };
   BuildingDuvri: { buildingId: string };
   SupplierDetail: { linkId: string };

@@ -1,4 +1,4 @@
-import { createStore, useStore, type StateCreator, type StoreApi } from 'zustand';
+import { create, createStore, useStore, type StateCreator, type StoreApi } from 'zustand';
 import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
 import type { KeyValueStorage } from '../services/device/types';
@@ -18,6 +18,8 @@ export interface UserStore<State> {
   <Slice>(selector: (state: State) => Slice): Slice;
   /** Returns the current user's store. Hold on to it across an `await`: it stays bound to that user. */
   getStore: () => StoreApi<State>;
+  /** Subscribes a component to whether the latest write to storage failed, as on a full disk. */
+  useHasWriteFailed: () => boolean;
   /** Resolves to a new store with the stored state of `userId`, as after a restart. */
   load: (userId: string, storage: KeyValueStorage) => Promise<StoreApi<State>>;
 }
@@ -35,13 +37,30 @@ export function createUserStore<State, Persisted = State>(
   // A user who signs in again gets the same instance, since work in flight may still be writing to it.
   const instances = new WeakMap<KeyValueStorage, Map<string, StoreApi<State>>>();
   let activeStore: StoreApi<State> | null = null;
+  const useWriteFailure = create(() => false);
+
+  /** A caller that awaits a failed write still gets its rejection; one that does not causes no unhandled rejection. */
+  function observeWrites(storage: KeyValueStorage): KeyValueStorage {
+    return {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      setItem(key, value) {
+        const write = storage.setItem(key, value);
+        write.then(
+          () => useWriteFailure.setState(false),
+          () => useWriteFailure.setState(true),
+        );
+        return write;
+      },
+    };
+  }
 
   async function load(userId: string, storage: KeyValueStorage): Promise<StoreApi<State>> {
     const store = createStore<State>()(
       persist(initializer, {
         ...persistOptions,
         name: `${name}.${userId}`,
-        storage: createJSONStorage<Persisted>(() => storage),
+        storage: createJSONStorage<Persisted>(() => observeWrites(storage)),
         skipHydration: true,
       }),
     );
@@ -61,12 +80,13 @@ export function createUserStore<State, Persisted = State>(
   }
 
   activators.push(async (userId, storage) => {
+    useWriteFailure.setState(false);
     const storesByUserId = instances.get(storage) ?? new Map<string, StoreApi<State>>();
     activeStore = storesByUserId.get(userId) ?? (await load(userId, storage));
     instances.set(storage, storesByUserId.set(userId, activeStore));
   });
 
-  return Object.assign(useUserStore, { getStore, load });
+  return Object.assign(useUserStore, { getStore, load, useHasWriteFailed: () => useWriteFailure() });
 }
 
 /** Points every user store at the hydrated instance of `userId`. */

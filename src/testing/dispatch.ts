@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildBuilding, buildDuvriVersion, buildSupplierLink } from '../../dev/memoryServer';
 import type { MemoryRecords } from '../../dev/memoryServer/records';
 import type { LocalFile } from '../services/device/types';
+import { pressControl } from './controls';
 
 export const DAMAGE = 'Burst pipe in the cellar.';
 
@@ -23,10 +24,6 @@ export function buildStudioRecords(): Pick<MemoryRecords, 'buildings' | 'supplie
 
 export function buildPickedPhoto(name = 'photo.jpg'): LocalFile {
   return { uri: `cache:${name}`, name, mimeType: 'image/jpeg', sizeBytes: 2000 };
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 /** Completes a plumbing job at Condominio Aurora, without sending it. */

@@ -1,28 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useSignOut } from '../../hooks/session/useSignOut';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { formatCount } from '../../utils/text';
 import { Button, ConfirmSheet, Notice } from '../ui';
 
 export function SignOutButton(): ReactElement {
   const signOut = useSignOut();
   const unsentCount = usePendingCounts().all.totalCount;
-  const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
+  const { requestConfirmation, sheetProps } = useConfirmation(signOut);
 
   return (
     <>
-      <Button variant="dangerOutline" icon="log-out-outline" label="Sign out" onPress={() => setStep('confirming')} />
+      <Button variant="dangerOutline" icon="log-out-outline" label="Sign out" onPress={requestConfirmation} />
       <ConfirmSheet
-        visible={step === 'confirming'}
+        {...sheetProps}
         title="Sign out?"
         message="This phone will stop receiving your notifications."
         confirmLabel="Yes, sign out"
         cancelLabel="Stay"
         destructive
-        onClose={() => setStep('idle')}
-        onConfirm={() => setStep('confirmed')}
-        onHidden={step === 'confirmed' ? signOut : undefined}
       >
         {unsentCount > 0 && (
           <Notice

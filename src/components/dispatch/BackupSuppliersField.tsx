@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SupplierSelection } from '../../hooks/dispatch/useSupplierSelection';
 import type { JobDraft, OfferTimeoutMinutes } from '../../stores/jobDraftStore';
@@ -26,6 +26,7 @@ interface BackupSuppliersFieldProps {
 export function BackupSuppliersField({ selection, timeoutMinutes, onChange }: BackupSuppliersFieldProps): ReactElement {
   const { criteria, ranking, supplier, backups, isBackupRemoved } = selection;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = (): void => setIsPickerVisible(true);
   const backupIds = backups.map((backup) => backup.supplierId);
   const isFull = backups.length >= MAX_BACKUP_COUNT;
   const hasOtherSuppliers = (ranking?.length ?? 0) > 1;
@@ -39,11 +40,6 @@ export function BackupSuppliersField({ selection, timeoutMinutes, onChange }: Ba
     const reorderedIds = backupIds.filter((id) => id !== supplierId);
     reorderedIds.splice(index - 1, 0, supplierId);
     onChange({ fallbackSupplierIds: reorderedIds });
-  }
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
   }
 
   function renderOption(option: RankedSupplier): ReactElement {

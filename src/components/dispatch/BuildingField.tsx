@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useBuilding, useBuildingList } from '../../hooks/building/useBuildings';
-import type { ApiError } from '../../types/api';
+import { isNotFoundError } from '../../utils/errors';
 import { AppText, Notice } from '../ui';
 import { BuildingOption } from './BuildingOption';
 import { BuildingPicker } from './BuildingPicker';
@@ -20,7 +19,7 @@ interface ChosenBuildingProps {
 
 function ChosenBuilding({ buildingId, onChange, options }: ChosenBuildingProps): ReactElement {
   const query = useBuilding(buildingId);
-  if ((query.error as ApiError | null)?.status === 404) {
+  if (isNotFoundError(query.error)) {
     return (
       <>
         <Notice tone="warning" message="The building of this draft has been deleted. Choose another." />
@@ -59,11 +58,7 @@ interface BuildingFieldProps {
 export function BuildingField({ buildingId, error, onSelect }: BuildingFieldProps): ReactElement {
   const { query, items } = useBuildingList({ order: 'recent' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
+  const openPicker = (): void => setIsPickerVisible(true);
 
   function selectBuilding(selectedId: string): void {
     onSelect(selectedId);

@@ -11,7 +11,7 @@ import type { Urgency } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { MAX_NOTE_LENGTH } from '../../utils/validation';
 import { WorkTypeField } from '../form/WorkTypeField';
-import { Button, FormScreen, FormTextField, Notice, SegmentedControl, type SegmentOption } from '../ui';
+import { Banner, Button, FormScreen, FormTextField, Notice, SegmentedControl, type SegmentOption } from '../ui';
 import { BackupSuppliersField } from './BackupSuppliersField';
 import { BuildingField } from './BuildingField';
 import { DamageField } from './DamageField';
@@ -33,7 +33,7 @@ interface NewJobFormProps {
 
 /** The fields of a new job. The enclosing Formik form validates the text; every change goes to the draft. */
 export function NewJobForm({ controller, selection, sender }: NewJobFormProps): ReactElement {
-  const { draft, savedAt, updateDraft, discardDraft } = controller;
+  const { draft, savedAt, hasSaveFailed, updateDraft, discardDraft } = controller;
   const { values, errors, submitCount } = useFormikContext<JobDraftText>();
   const [restoredAt] = useState(savedAt);
   const [hasExtras, setHasExtras] = useState(draft.adminNotes !== '' || draft.fallbackSupplierIds.length > 0);
@@ -53,12 +53,25 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
 
   return (
     <FormScreen
-      header={<NewJobHeader isSaved={savedAt !== null} isSending={sender.isSending} onDiscard={discardDraft} />}
+      header={
+        <NewJobHeader
+          hasDraft={savedAt !== null}
+          hasSaveFailed={hasSaveFailed}
+          isSending={sender.isSending}
+          onDiscard={discardDraft}
+        />
+      }
+      banner={
+        hasSaveFailed && (
+          <Banner tone="warning" icon="warning" message="Storage is full. Send before you quit Portone." />
+        )
+      }
       footer={
         <SendJobBar
           sender={sender}
           selection={selection}
           photos={draft.photos}
+          isDraftSaved={!hasSaveFailed}
           fieldError={buildingError ?? textError ?? supplierError}
         />
       }

@@ -1,51 +1,43 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { ConfirmSheet, DetailHeader, IconButton } from '../ui';
 
 interface NewJobHeaderProps {
-  isSaved: boolean;
+  hasDraft: boolean;
+  hasSaveFailed: boolean;
   isSending: boolean;
   onDiscard: () => void;
 }
 
-export function NewJobHeader({ isSaved, isSending, onDiscard }: NewJobHeaderProps): ReactElement {
-  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'confirmed'>('closed');
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setSheetState('open');
-  }
-
+export function NewJobHeader({ hasDraft, hasSaveFailed, isSending, onDiscard }: NewJobHeaderProps): ReactElement {
+  const { requestConfirmation, sheetProps } = useConfirmation(onDiscard);
+  const saveStatus = hasSaveFailed ? 'Draft not saved' : 'Draft saved';
   return (
     <>
       <DetailHeader
         title="New job"
-        subtitle={isSaved ? 'Draft saved' : 'Saved as you type'}
+        subtitle={hasDraft ? saveStatus : 'Saved as you type'}
         leftButton="close"
         right={
-          isSaved && (
+          hasDraft && (
             <IconButton
               icon="trash-outline"
               label="Discard draft"
               color="secondary"
               disabled={isSending}
-              onPress={openSheet}
+              onPress={requestConfirmation}
             />
           )
         }
       />
       <ConfirmSheet
+        {...sheetProps}
         destructive
-        visible={sheetState === 'open'}
         title="Discard this draft?"
         message="Its text and photos will be deleted from this phone."
         confirmLabel="Discard"
         cancelLabel="Keep draft"
-        onConfirm={() => setSheetState('confirmed')}
-        onClose={() => setSheetState('closed')}
-        // Discarding remounts the form, and this sheet with it.
-        onHidden={sheetState === 'confirmed' ? onDiscard : undefined}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useSupplierRanking } from '../../hooks/dispatch/useSupplierRanking';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { Job, RankedSupplier } from '../../types/api';
 import { getPartyName } from '../../utils/jobs';
@@ -39,7 +40,6 @@ export function ReassignForm({ job, header, isSending, error, onSend }: Reassign
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [chosenSupplier, setChosenSupplier] = useState<RankedSupplier>();
-  const [confirmation, setConfirmation] = useState<'closed' | 'open' | 'confirmed'>('closed');
   const search = useDebouncedSearch(searchText);
   const { data: ranking } = useSupplierRanking(job);
   const searchQuery = useSupplierRanking(job, search);
@@ -51,11 +51,12 @@ export function ReassignForm({ job, header, isSending, error, onSend }: Reassign
   const isHeld = job.status === 'offered' || job.status === 'active';
 
   function sendOffer(): void {
-    setConfirmation('closed');
     if (supplier) {
       onSend(supplier.supplierId);
     }
   }
+
+  const { requestConfirmation, sheetProps } = useConfirmation(sendOffer);
 
   function renderOption(option: RankedSupplier): ReactElement {
     const attempt = findLastAttempt(attempts, option.supplierId);
@@ -84,7 +85,7 @@ export function ReassignForm({ job, header, isSending, error, onSend }: Reassign
             icon={supplier && 'paper-plane'}
             loading={isSending}
             disabled={!supplier}
-            onPress={job.status === 'active' ? () => setConfirmation('open') : sendOffer}
+            onPress={job.status === 'active' ? requestConfirmation : sendOffer}
           />
         </ActionBar>
       }
@@ -117,15 +118,16 @@ export function ReassignForm({ job, header, isSending, error, onSend }: Reassign
         }
       />
       <ConfirmSheet
+        {...sheetProps}
         destructive
-        visible={confirmation === 'open'}
         title={`Take this job from ${holderName}?`}
-        message="They have accepted it and may be on their way. They will be told that it is cancelled."
+        message={
+          job.onSiteSince
+            ? 'They are on site. They will be checked out now and told that it is cancelled.'
+            : 'They have accepted it and may be on their way. They will be told that it is cancelled.'
+        }
         confirmLabel="Cancel and offer again"
         cancelLabel="Leave it with them"
-        onConfirm={() => setConfirmation('confirmed')}
-        onClose={() => setConfirmation('closed')}
-        onHidden={confirmation === 'confirmed' ? sendOffer : undefined}
       />
     </Screen>
   );

@@ -13,16 +13,18 @@ interface SendJobBarProps {
   sender: JobSender;
   selection: SupplierSelection;
   photos: LocalPhoto[];
+  isDraftSaved: boolean;
   /** The first field error, which may be scrolled out of view. */
   fieldError: string | undefined;
 }
 
-export function SendJobBar({ sender, selection, photos, fieldError }: SendJobBarProps): ReactElement {
+export function SendJobBar({ sender, selection, photos, isDraftSaved, fieldError }: SendJobBarProps): ReactElement {
   const { submitForm } = useFormikContext();
   const { supplier, criteria, isRankingCurrent } = selection;
   const { isSending, upload, error, stopUpload } = sender;
   const uploadNumber = isSending ? photos.findIndex((photo) => photo.fileKey === upload?.fileKey) + 1 : 0;
   const sendLabel = supplier ? `Send to ${getPartyName(supplier)}` : 'Send job';
+  const sendError = error && isDraftSaved ? `${error.message} Your draft is saved.` : error?.message;
 
   function submit(): void {
     Keyboard.dismiss();
@@ -31,7 +33,7 @@ export function SendJobBar({ sender, selection, photos, fieldError }: SendJobBar
 
   return (
     <ActionBar
-      error={fieldError ?? (error && `${error.message} Your draft is saved.`)}
+      error={fieldError ?? sendError}
       summary={supplier && isRankingCurrent && <TradeMismatchNote supplier={supplier} workType={criteria.workType} />}
       secondary={uploadNumber > 0 && <Button label="Stop" variant="outline" onPress={stopUpload} />}
     >

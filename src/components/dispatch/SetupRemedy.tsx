@@ -11,7 +11,11 @@ export function NoBuildingState(): ReactElement {
       icon="business"
       title="Add a building first"
       message="A job needs an address for the supplier to go to."
-      action={{ label: 'Add building', icon: 'add', onPress: () => navigation.navigate('BuildingForm') }}
+      action={{
+        label: 'Add building',
+        icon: 'add',
+        onPress: () => navigation.navigate('BuildingForm', { closesOnSave: true }),
+      }}
     />
   );
 }

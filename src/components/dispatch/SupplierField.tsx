@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { SupplierSelection } from '../../hooks/dispatch/useSupplierSelection';
 import type { RankedSupplier } from '../../types/api';
@@ -19,13 +18,9 @@ interface SupplierFieldProps {
 export function SupplierField({ selection, error, onSelect }: SupplierFieldProps): ReactElement {
   const { criteria, query, ranking, supplier, isSupplierRemoved } = selection;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = (): void => setIsPickerVisible(true);
   const shortlist = getShortlist(ranking ?? [], supplier);
   const hasMoreSuppliers = (ranking?.length ?? 0) > shortlist.length;
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
 
   function renderOption(option: RankedSupplier): ReactElement {
     return (

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
-import { buildPickedPhoto, pressControl } from '../../testing/dispatch';
+import { pressButton } from '../../testing/controls';
+import { buildPickedPhoto } from '../../testing/dispatch';
 import { renderComponent, stopApp } from '../../testing/render';
 import { AddPhotosButton } from './AddPhotosButton';
 
@@ -13,8 +14,8 @@ async function renderButton(props = {}, services = createMemoryServices()) {
 }
 
 async function chooseOrigin(name) {
-  await pressControl('button', 'Add photos');
-  await pressControl('button', name);
+  await pressButton('Add photos');
+  await pressButton(name);
 }
 
 /** Ends the app while the camera is open, as Android may, and leaves the photo pending. */
@@ -52,7 +53,7 @@ test('a denied camera leads to the settings', async () => {
   photoPicker.takePhoto.mockResolvedValue({ status: 'denied' });
   await chooseOrigin('Take a photo');
 
-  await pressControl('button', 'Open settings');
+  await pressButton('Open settings');
 
   expect(links.openSettings).toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { pressButton } from '../../testing/controls';
 import { pressControl } from '../../testing/dispatch';
 import { renderComponent } from '../../testing/render';
 import { PhotoGrid } from './PhotoGrid';
@@ -20,7 +21,7 @@ test('a server photo loads as a thumbnail with the session token', async () => {
 test('the viewer opens at the tapped photo, at full size', async () => {
   await renderComponent(<PhotoGrid photos={PHOTOS} />);
 
-  await pressControl('button', 'Photo 2 of 2');
+  await pressButton('Photo 2 of 2');
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   expect(getImageSources()).toContainEqual(expect.objectContaining({ uri: 'http://portone.test/files/second' }));
@@ -30,7 +31,7 @@ test('the remove button passes the key of its photo', async () => {
   const onRemove = jest.fn();
   await renderComponent(<PhotoGrid photos={PHOTOS} onRemove={onRemove} />);
 
-  await pressControl('button', 'Remove photo 2');
+  await pressButton('Remove photo 2');
 
   expect(onRemove).toHaveBeenCalledWith('second');
 });

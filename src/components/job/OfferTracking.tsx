@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { JobPreview } from '../../hooks/job/useJob';
 import { useNow } from '../../hooks/useNow';
-import { getPartyName } from '../../utils/jobs';
+import { getAttemptSupplierName, getPartyName } from '../../utils/jobs';
 import { formatCount, joinParts } from '../../utils/text';
-import { AppText, Avatar, Card, IconText, ListRow, RowGroup, SectionHeader, StepList } from '../ui';
+import { AppText, Avatar, Card, ListRow, RowGroup, SectionHeader, StepList } from '../ui';
 import { CallButton } from './CallButton';
+import { MissingPhoneRow } from './MissingPhoneRow';
 import { getAttemptSteps, getJobSteps } from './offerSteps';
 
 interface OfferTrackingProps {
@@ -24,9 +25,7 @@ export function CurrentOfferCard({ job }: OfferTrackingProps): ReactElement {
         subtitle={joinParts(supplier.company && supplier.displayName, job.workType)}
         trailing={<CallButton party={supplier} />}
       />
-      {job.status === 'offered' && supplier.phone === null && (
-        <IconText icon="call-outline" text="No phone number to call. Add one in the Suppliers tab." />
-      )}
+      {job.status === 'offered' && supplier.phone === null && <MissingPhoneRow job={job} />}
       <StepList steps={getJobSteps(job, now)} />
     </RowGroup>
   );
@@ -71,7 +70,7 @@ export function EarlierOffers({ job }: OfferTrackingProps): ReactElement | null 
     <>
       <SectionHeader title="Earlier offers" />
       {earlierAttempts.map((attempt) => {
-        const supplierName = getPartyName({ company: attempt.supplierCompany, displayName: attempt.supplierName });
+        const supplierName = getAttemptSupplierName(attempt);
         return (
           <RowGroup key={attempt.id}>
             <ListRow

@@ -27,6 +27,10 @@ function getClosedNotice(job: JobPreview, now: Date, formatters: Formatters): No
   };
 }
 
+function getReturnedNotice(comment: string): NoticeProps {
+  return { tone: 'warning', icon: 'arrow-undo', title: 'Statement returned', message: comment };
+}
+
 function getOfferNotice(job: JobPreview, now: Date): NoticeProps {
   const [nextSupplier] = job.fallbackSuppliers ?? [];
   const handover =
@@ -49,7 +53,7 @@ function getOfferNotice(job: JobPreview, now: Date): NoticeProps {
 
 function getActiveNotice(job: JobPreview, now: Date): NoticeProps {
   if (job.returnComment) {
-    return { tone: 'warning', icon: 'arrow-undo', title: 'Statement returned', message: job.returnComment };
+    return getReturnedNotice(job.returnComment);
   }
   if (job.visits?.count) {
     const message = job.updates?.count ? `Last update: ${describeUpdates(job.updates)}` : 'Not on site at the moment';
@@ -115,9 +119,7 @@ export function getSupplierNotice(job: JobPreview, now: Date, formatters: Format
     case 'offered':
       return null;
     case 'active':
-      return job.returnComment
-        ? { tone: 'warning', icon: 'arrow-undo', title: 'Statement returned', message: job.returnComment }
-        : null;
+      return job.returnComment ? getReturnedNotice(job.returnComment) : null;
     case 'submitted':
       return {
         tone: 'warning',

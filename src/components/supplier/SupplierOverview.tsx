@@ -6,15 +6,15 @@ import type { SupplierLink } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { getSupplierLinkName } from '../../utils/suppliers';
 import { CallButton } from '../job/CallButton';
-import { Avatar, Card, Divider, IconText, ListRow } from '../ui';
-import { RemoveSupplierButton } from './RemoveSupplierButton';
+import { Avatar, Button, Card, Divider, IconText, ListRow } from '../ui';
 import { SupplierLinkTags } from './SupplierLinkTags';
 
 interface SupplierOverviewProps {
   link: SupplierLink;
+  onRemove: () => void;
 }
 
-export function SupplierOverview({ link }: SupplierOverviewProps): ReactElement {
+export function SupplierOverview({ link, onRemove }: SupplierOverviewProps): ReactElement {
   const name = getSupplierLinkName(link);
   const isInvited = link.status === 'invited';
   return (
@@ -33,11 +33,19 @@ export function SupplierOverview({ link }: SupplierOverviewProps): ReactElement 
         <IconText icon="call" text={link.contactPhone ?? 'No phone number yet'} />
       </View>
       <Divider />
-      <RemoveSupplierButton link={link} />
+      <Button
+        variant="dangerText"
+        size="small"
+        icon="trash-outline"
+        label="Remove supplier"
+        onPress={onRemove}
+        style={styles.removeButton}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   contacts: { gap: spacing.sm },
+  removeButton: { marginVertical: -spacing.md },
 });

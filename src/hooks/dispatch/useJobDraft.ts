@@ -18,6 +18,8 @@ import { findCachedSupplier } from './useSupplierRanking';
 export interface JobDraftController extends JobDraftState {
   /** The stored draft or, until the first change, a blank one with the presets. */
   draft: JobDraft;
+  /** Whether the latest change is only in memory, because writing it to storage failed. */
+  hasSaveFailed: boolean;
   photoDirectory: string;
   updateDraft: (changes: Partial<JobDraft>) => void;
   addPhotos: (photos: LocalPhoto[]) => void;
@@ -33,6 +35,7 @@ export function useJobDraft(presets: JobPresets): JobDraftController {
   const photoDirectory = `job-drafts/${useCurrentUser().id}`;
   const store = useJobDraftStore.getStore();
   const state = useJobDraftStore((currentState) => currentState);
+  const hasSaveFailed = useJobDraftStore.useHasWriteFailed();
   const { items: buildings } = useBuildingList({ order: 'recent' });
 
   // Among several buildings the user always chooses, because a wrong address is the costliest mistake.
@@ -63,6 +66,7 @@ export function useJobDraft(presets: JobPresets): JobDraftController {
   return {
     ...state,
     draft: completeDraft(state.draft),
+    hasSaveFailed,
     photoDirectory,
     updateDraft,
     addPhotos: (photos) => updateDraft({ photos: [...getDraft().photos, ...photos] }),

@@ -9,7 +9,7 @@ import { createJob } from '../../services/api/generated';
 import { useJobDraftStore } from '../../stores/jobDraftStore';
 import type { Job } from '../../types/api';
 import { createJobInput, isJobOfDraft, type CompleteJobDraft } from '../../utils/jobDraft';
-import { formatJobTitle, getPartyName } from '../../utils/jobs';
+import { formatSentConfirmation } from '../../utils/jobs';
 import { getJobQueryOptions, storeJob } from '../job/jobCache';
 import { queryKeys } from '../queryKeys';
 import { useAuthorizationHeaders } from '../session/useAuthorizationHeaders';
@@ -60,7 +60,7 @@ export function useSendJob({ jobId, isSendUnconfirmed, updateDraft, discardDraft
     if (!isSendUnconfirmed || isJobOfDraft(job, draft)) {
       haptics.play('success');
       openJob(job);
-      snackbar.show(`${formatJobTitle(job)} sent to ${getPartyName(job.supplier)}`);
+      snackbar.show(formatSentConfirmation(job));
     }
   }
 
@@ -73,7 +73,7 @@ export function useSendJob({ jobId, isSendUnconfirmed, updateDraft, discardDraft
     void queryClient.invalidateQueries({ queryKey: queryKeys.buildings.all });
     void queryClient.invalidateQueries({ queryKey: queryKeys.suppliers.all });
     if (!navigation.isFocused()) {
-      snackbar.show('The job could not be sent. It is saved under New job.');
+      snackbar.show('The job could not be sent. Open New job to try again.');
     }
   }
 

@@ -1,26 +1,14 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import { getJob } from '../../services/api/generated';
-import type { Job, JobSummary } from '../../types/api';
+import type { Job } from '../../types/api';
 import { queryKeys } from '../queryKeys';
-import type { PagedData } from '../usePagedList';
 
 export function getJobQueryOptions(jobId: string): UseQueryOptions<Job> {
   return {
     queryKey: queryKeys.job(jobId),
     queryFn: async ({ signal }) => (await getJob({ path: { jobId }, signal })).data,
   };
-}
-
-/** Returns the entry for `jobId` from the most recently fetched list that holds it. */
-export function findCachedSummary(queryClient: QueryClient, jobId: string): JobSummary | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.jobs.lists })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap((query) => queryClient.getQueryData<PagedData<JobSummary>>(query.queryKey)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((summary) => summary.id === jobId);
 }
 
 /** Caches a job that a mutation returned, and invalidates the lists and counts that include it. */

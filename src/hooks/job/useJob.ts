@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Job, JobSummary } from '../../types/api';
-import { findCachedSummary, getJobQueryOptions } from './jobCache';
+import { queryKeys } from '../queryKeys';
+import { findListedItem } from '../usePagedList';
+import { getJobQueryOptions } from './jobCache';
 
 /** A job whose detail fields are absent until its own request has completed. */
 export type JobPreview = JobSummary & Partial<Job>;
@@ -19,5 +21,5 @@ interface JobPreviewResult {
 export function useJobPreview(jobId: string): JobPreviewResult {
   const queryClient = useQueryClient();
   const query = useJob(jobId);
-  return { query, job: query.data ?? findCachedSummary(queryClient, jobId) };
+  return { query, job: query.data ?? findListedItem<JobSummary>(queryClient, queryKeys.jobs.lists, jobId) };
 }

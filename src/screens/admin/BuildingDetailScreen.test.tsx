@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildBuilding, buildJob, createMemoryServer } from '../../../dev/memoryServer';
 import { renderScreen } from '../../testing/render';
@@ -49,4 +49,15 @@ test('deleting a building closes its screen', async () => {
   await waitFor(() => expect(services.snackbar.show).toHaveBeenCalledWith('Building deleted'));
   expect(server.records.buildings).toEqual([]);
   expect(screen.queryByText('Condominio Aurora')).toBeNull();
+});
+
+test('a building deleted on another device no longer offers a job', async () => {
+  const { server } = await renderBuilding(buildBuilding());
+  await screen.findByRole('button', { name: 'New job' });
+
+  server.records.buildings.length = 0;
+  act(() => server.emit({ type: 'change', topics: ['buildings'] }));
+
+  expect(await screen.findByText('This building has been deleted')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New job' })).toBeNull();
 });

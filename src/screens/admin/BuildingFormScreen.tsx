@@ -21,16 +21,17 @@ import type { BuildingSummary } from '../../types/api';
 interface BuildingFormProps {
   /** The building to edit. Without one, the form creates a building. */
   building?: BuildingSummary;
+  closesOnSave?: boolean;
 }
 
-function BuildingForm({ building }: BuildingFormProps): ReactElement {
+function BuildingForm({ building, closesOnSave }: BuildingFormProps): ReactElement {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const saveBuilding = useSaveBuilding(building?.id);
 
   async function submitValues(values: BuildingFormValues): Promise<void> {
     const { id } = await saveBuilding.mutateAsync(buildBuildingChanges(values));
-    if (building) {
+    if (closesOnSave) {
       closeScreen('Building saved');
     } else if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('BuildingDetail', { buildingId: id }));
@@ -63,7 +64,7 @@ interface ExistingBuildingFormProps {
 function ExistingBuildingForm({ buildingId }: ExistingBuildingFormProps): ReactElement {
   const query = useBuilding(buildingId);
   return query.data ? (
-    <BuildingForm building={query.data} />
+    <BuildingForm building={query.data} closesOnSave />
   ) : (
     <ScrollScreen header={<DetailHeader title="Edit building" leftButton="close" />}>
       <QueryFallback query={query} />
@@ -73,5 +74,9 @@ function ExistingBuildingForm({ buildingId }: ExistingBuildingFormProps): ReactE
 
 export function BuildingFormScreen({ route }: RootStackScreenProps<'BuildingForm'>): ReactElement {
   const buildingId = route.params?.buildingId;
-  return buildingId ? <ExistingBuildingForm buildingId={buildingId} /> : <BuildingForm />;
+  return buildingId ? (
+    <ExistingBuildingForm buildingId={buildingId} />
+  ) : (
+    <BuildingForm closesOnSave={route.params?.closesOnSave} />
+  );
 }

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob, createMemoryServer, HttpError, NetworkError } from '../../../dev/memoryServer';
 import { useJobDraftStore } from '../../stores/jobDraftStore';
-import { buildPickedPhoto, buildStudioRecords, DAMAGE, fillJob, pressControl } from '../../testing/dispatch';
+import { pressButton, pressControl } from '../../testing/controls';
+import { buildPickedPhoto, buildStudioRecords, DAMAGE, fillJob } from '../../testing/dispatch';
 import { renderScreen, renderTab, stopApp } from '../../testing/render';
 
 async function startDraft() {
@@ -19,8 +20,8 @@ async function reopenScreen(environment, presets = undefined) {
 /** Resolves to the stored files. */
 async function addPhotos({ services }, photoCount) {
   services.photoPicker.pickPhotos.mockResolvedValue(Array.from({ length: photoCount }, () => buildPickedPhoto()));
-  await pressControl('button', 'Add photos');
-  await pressControl('button', /Choose from gallery/);
+  await pressButton('Add photos');
+  await pressButton(/Choose from gallery/);
   await screen.findByRole('button', { name: `Remove photo ${photoCount}` });
   return useJobDraftStore
     .getStore()
@@ -54,7 +55,7 @@ test('the Jobs tab leads back to an unsent job', async () => {
   await stopApp();
   await renderTab('Jobs', environment);
 
-  await pressControl('button', /You have an unsent job/);
+  await pressButton(/You have an unsent job/);
 
   expect(await screen.findByLabelText('What is damaged?')).toHaveDisplayValue(DAMAGE);
 });
@@ -63,8 +64,8 @@ test('discarding clears the form and deletes the photos', async () => {
   const environment = await startDraft();
   const [photoFile] = await addPhotos(environment, 1);
 
-  await pressControl('button', 'Discard draft');
-  await pressControl('button', 'Discard');
+  await pressButton('Discard draft');
+  await pressButton('Discard');
 
   await waitFor(() => expect(getDamageField()).toHaveDisplayValue(''));
   expect(await environment.services.files.find(photoFile)).toBeNull();
@@ -75,7 +76,7 @@ test('sending deletes the draft and its photos', async () => {
   environment.server.addRoute('POST', '/files', () => ({}));
   const [photoFile] = await addPhotos(environment, 1);
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
   await screen.findByText('Waiting for a reply');
   await reopenScreen(environment);
 
@@ -87,11 +88,11 @@ test('a retry keeps the job ID and the supplier, although the ranking has change
   const { server } = await startDraft();
   const restoreRoute = server.addRoute('POST', '/jobs', failRequest);
   server.records.suppliers.reverse();
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
   await screen.findByRole('radio', { name: /Tubi Russo/ });
   restoreRoute();
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
 
   await screen.findByText('Waiting for a reply');
   const [firstRequest, secondRequest] = server.getRequests('POST', '/jobs');
@@ -103,10 +104,10 @@ test('a failed photo is marked, and a retry uploads only that one', async () => 
   const { server } = environment;
   server.addRoute('POST', '/files', jest.fn().mockReturnValueOnce({}).mockImplementationOnce(failRequest));
   await addPhotos(environment, 2);
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
   await screen.findByRole('button', { name: 'Photo 2 of 2, not sent' });
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
 
   await screen.findByText('Waiting for a reply');
   expect(server.getRequests('POST', '/files')).toHaveLength(3);
@@ -119,7 +120,7 @@ test('a refusal is shown as given, and the text stays', async () => {
     throw new HttpError(404, { code: 'not_found', message: 'This supplier is not available.' });
   });
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
 
   expect(await screen.findByText(/This supplier is not available\./)).toBeOnTheScreen();
   expect(getDamageField()).toHaveDisplayValue(DAMAGE);
@@ -132,9 +133,9 @@ test('a job whose response was lost is reported as sent', async () => {
     failRequest();
   });
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
   await screen.findByText('Job 142 was sent');
-  await pressControl('button', 'Open job');
+  await pressButton('Open job');
 
   expect(await screen.findByText('Waiting for a reply')).toBeOnTheScreen();
   expect(useJobDraftStore.getStore().getState().draft).toBeNull();
@@ -154,7 +155,7 @@ test('a chosen supplier who is removed is not replaced by another', async () => 
 test('opened from another building, the draft can be continued at its own building', async () => {
   await reopenScreen(await startDraft(), { buildingId: 'saffi' });
 
-  await pressControl('button', 'Continue draft');
+  await pressButton('Continue draft');
 
   expect(await screen.findByRole('button', { name: 'Change' })).toHaveTextContent(/Condominio Aurora/);
   expect(getDamageField()).toHaveDisplayValue(DAMAGE);
@@ -163,7 +164,7 @@ test('opened from another building, the draft can be continued at its own buildi
 test('opened from another building, the draft can give way to a blank job there', async () => {
   await reopenScreen(await startDraft(), { buildingId: 'saffi' });
 
-  await pressControl('button', 'Discard it and start again');
+  await pressButton('Discard it and start again');
 
   expect(await screen.findByRole('button', { name: 'Change' })).toHaveTextContent(/Palazzo Saffi/);
   expect(getDamageField()).toHaveDisplayValue('');
@@ -173,4 +174,25 @@ test('opened from its own building, the draft continues without a question', asy
   await reopenScreen(await startDraft(), { buildingId: 'aurora' });
 
   expect(getDamageField()).toHaveDisplayValue(DAMAGE);
+});
+
+test('a draft that cannot be written is not called saved', async () => {
+  const { services } = await startDraft();
+  jest.spyOn(services.durableStorage, 'setItem').mockRejectedValue(new Error('No space left on device'));
+
+  await pressControl('radio', 'Normal');
+
+  expect(await screen.findByText('Draft not saved')).toBeOnTheScreen();
+});
+
+test('a draft that cannot be written can still be sent', async () => {
+  const { server, services } = await renderScreen('NewJob', undefined, {
+    server: createMemoryServer(buildStudioRecords()),
+  });
+  jest.spyOn(services.durableStorage, 'setItem').mockRejectedValue(new Error('No space left on device'));
+  await fillJob();
+
+  await pressButton(/^Send to /);
+
+  await waitFor(() => expect(server.records.jobs).toMatchObject([{ damageDescription: DAMAGE }]));
 });

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildInvitedLink, buildSupplierLink, createMemoryServer, NetworkError } from '../../../dev/memoryServer';
-import { buildStudioRecords, DAMAGE, fillJob, pressControl } from '../../testing/dispatch';
+import { pressButton, pressControl } from '../../testing/controls';
+import { buildStudioRecords, DAMAGE, fillJob } from '../../testing/dispatch';
 import { renderScreen } from '../../testing/render';
 
 function renderNewJob(records = {}, presets = undefined) {
@@ -9,7 +10,7 @@ function renderNewJob(records = {}, presets = undefined) {
 }
 
 async function sendJob(server, company = 'Idraulica Ferri') {
-  await pressControl('button', `Send to ${company}`);
+  await pressButton(`Send to ${company}`);
   await screen.findByText('Waiting for a reply');
   return server.getRequests('POST', '/jobs')[0].body;
 }
@@ -37,7 +38,7 @@ test('with several buildings, none is preselected and sending asks for one', asy
   await userEvent.press(screen.getByLabelText('Plumbing'));
   await userEvent.paste(screen.getByLabelText('What is damaged?'), DAMAGE);
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
 
   expect(await screen.findAllByText('Choose the building.')).not.toEqual([]);
   expect(server.getRequests('POST', '/jobs')).toEqual([]);
@@ -63,7 +64,7 @@ test.each([
   await fillJob();
   await userEvent.paste(screen.getByLabelText('What is damaged?'), text);
 
-  await pressControl('button', 'Send to Idraulica Ferri');
+  await pressButton('Send to Idraulica Ferri');
 
   expect(await screen.findAllByText(message)).toHaveLength(2);
   expect(screen.getByLabelText('What is damaged?')).toHaveDisplayValue(text, { normalizer: (value) => value });
@@ -99,7 +100,7 @@ test('the only supplier of the trade is listed and selectable although unavailab
 test('a supplier found by search stays chosen when the type of work changes', async () => {
   const { server } = await renderNewJob();
   await fillJob();
-  await pressControl('button', 'See all suppliers');
+  await pressButton('See all suppliers');
   await userEvent.paste(screen.getByLabelText('Search suppliers'), 'russo');
   await pressControl('radio', /Tubi Russo/);
 
@@ -125,8 +126,8 @@ test('when the ranking fails, nobody is preselected and the suppliers stay selec
 });
 
 async function chooseBackups(...companies) {
-  await pressControl('button', 'Notes and backup suppliers');
-  await pressControl('button', 'Add backup suppliers');
+  await pressButton('Notes and backup suppliers');
+  await pressButton('Add backup suppliers');
   for (const company of companies) {
     await pressControl('checkbox', new RegExp(company));
   }
@@ -136,9 +137,9 @@ test('backups are sent in their order, with the timeout and the notes', async ()
   const { server } = await renderNewJob();
   await fillJob();
   await chooseBackups('Gallo', 'Russo');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
-  await pressControl('button', 'Ask Tubi Russo earlier');
+  await pressButton('Ask Tubi Russo earlier');
   await pressControl('radio', '30 min');
   await userEvent.paste(screen.getByLabelText('Notes for the supplier (optional)'), ' Ask for the porter. ');
 
@@ -164,7 +165,7 @@ test('a backup who becomes the first supplier leaves the backups', async () => {
   const { server } = await renderNewJob();
   await fillJob();
   await chooseBackups('Gallo', 'Russo');
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   await pressControl('radio', /Termoidraulica Gallo/);
 
@@ -174,7 +175,7 @@ test('a backup who becomes the first supplier leaves the backups', async () => {
 test('without a building, the screen leads to the building form', async () => {
   await renderNewJob({ buildings: [] });
 
-  await pressControl('button', 'Add building');
+  await pressButton('Add building');
 
   expect(await screen.findByRole('button', { name: 'Save building' })).toBeOnTheScreen();
 });
@@ -183,7 +184,7 @@ test('with only invited suppliers, the screen explains the wait and leads to the
   await renderNewJob({ suppliers: [buildInvitedLink()] });
   await screen.findByText('No supplier has joined yet');
 
-  await pressControl('button', 'Add supplier');
+  await pressButton('Add supplier');
 
   expect(await screen.findByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
 });

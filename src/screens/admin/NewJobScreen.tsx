@@ -70,7 +70,7 @@ function DraftEditor({ controller, presets }: DraftEditorProps): ReactElement {
           tone: 'info',
           icon: 'document-text',
           title: 'You have an unsent job',
-          message: `It was not started for this ${presets.buildingId ? 'building' : 'supplier'}.`,
+          message: `Send it or discard it before you start one for this ${presets.buildingId ? 'building' : 'supplier'}.`,
         }}
         primaryAction={{ label: 'Continue draft', onPress: () => setHasConflict(false) }}
         secondaryAction={{ label: 'Discard it and start again', onPress: discardDraft }}

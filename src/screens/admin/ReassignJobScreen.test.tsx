@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildJob, createMemoryServer, NetworkError } from '../../../dev/memoryServer';
-import { buildStudioRecords, pressControl } from '../../testing/dispatch';
+import { pressButton } from '../../testing/controls';
+import { buildStudioRecords } from '../../testing/dispatch';
 import { renderScreen } from '../../testing/render';
 
 const DECLINED = { status: 'declined', declineReason: 'Too far away' };
@@ -36,7 +37,7 @@ test('the best untried supplier is preselected, and earlier attempts are marked'
 test('sending opens the tracking of the new offer', async () => {
   const server = await renderReassignment([{ supplierId: 'ferri', ...DECLINED }]);
 
-  await pressControl('button', 'Send to Termoidraulica Gallo');
+  await pressButton('Send to Termoidraulica Gallo');
 
   expect(await screen.findByText('Waiting for a reply')).toBeOnTheScreen();
   expect(getReassignments(server)).toMatchObject([{ supplierId: 'gallo', expectedStatus: 'declined' }]);
@@ -57,10 +58,10 @@ test('when every supplier has been asked, nobody is preselected', async () => {
 
 test('an accepted job is reassigned only after confirmation', async () => {
   const server = await renderReassignment([{ supplierId: 'ferri', status: 'active' }]);
-  await pressControl('button', 'Send to Termoidraulica Gallo');
+  await pressButton('Send to Termoidraulica Gallo');
   expect(getReassignments(server)).toEqual([]);
 
-  await pressControl('button', 'Cancel and offer again');
+  await pressButton('Cancel and offer again');
 
   expect(await screen.findByText('Waiting for a reply')).toBeOnTheScreen();
 });
@@ -70,11 +71,11 @@ test('a retry repeats the ID of the failed request', async () => {
   const restoreRoute = server.addRoute('POST', '/jobs/{id}/reassign', () => {
     throw new NetworkError();
   });
-  await pressControl('button', 'Send to Termoidraulica Gallo');
+  await pressButton('Send to Termoidraulica Gallo');
   await screen.findByText(/Check your connection/);
   restoreRoute();
 
-  await pressControl('button', 'Send to Termoidraulica Gallo');
+  await pressButton('Send to Termoidraulica Gallo');
 
   await screen.findByText('Waiting for a reply');
   const [firstBody, secondBody] = getReassignments(server);

@@ -7,13 +7,13 @@ import { useReassignJob } from '../../hooks/dispatch/useReassignJob';
 import { useJob } from '../../hooks/job/useJob';
 import type { RootStackScreenProps } from '../../navigation/types';
 import type { Job } from '../../types/api';
-import { formatJobTitle, getPartyName } from '../../utils/jobs';
+import { formatJobTitle, formatSentConfirmation, getAttemptSupplierName } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
 
 function describeObstacle({ id, attempts }: Job): string {
   const latestAttempt = attempts?.at(-1);
   return latestAttempt && latestAttempt.id !== id
-    ? `It has already been offered to ${latestAttempt.supplierCompany ?? latestAttempt.supplierName}.`
+    ? `It has already been offered to ${getAttemptSupplierName(latestAttempt)}.`
     : 'The work is finished, so it can’t go to another supplier.';
 }
 
@@ -29,7 +29,7 @@ export function ReassignJobScreen({ navigation, route }: RootStackScreenProps<'R
     if (navigation.isFocused()) {
       navigation.popTo('JobDetail', { jobId: newJob.id });
     }
-    snackbar.show(`${formatJobTitle(newJob)} sent to ${getPartyName(newJob.supplier)}`);
+    snackbar.show(formatSentConfirmation(newJob));
   }
 
   const header = (

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildInvitedLink, buildJob, buildSupplierLink, createMemoryServer } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 function renderSupplier(link, jobs = []) {
@@ -9,10 +10,6 @@ function renderSupplier(link, jobs = []) {
     { linkId: link.id },
     { server: createMemoryServer({ suppliers: [link], jobs }) },
   );
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('calls the supplier', async () => {
@@ -59,4 +56,15 @@ test('removes the supplier after confirmation', async () => {
 
   await waitFor(() => expect(services.snackbar.show).toHaveBeenCalledWith('Supplier removed'));
   expect(server.records.suppliers).toEqual([]);
+});
+
+test('a supplier who has left can no longer be sent a job', async () => {
+  const { server } = await renderSupplier(buildSupplierLink());
+  await screen.findByRole('button', { name: 'New job' });
+
+  server.records.suppliers.length = 0;
+  act(() => server.emit({ type: 'change', topics: ['suppliers'] }));
+
+  expect(await screen.findByText('No longer in your list')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New job' })).toBeNull();
 });

@@ -1,35 +1,37 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
 import { JobHistoryList } from '../../components/job/JobHistoryList';
+import { RemoveSupplierSheet } from '../../components/supplier/RemoveSupplierSheet';
 import { SupplierOverview } from '../../components/supplier/SupplierOverview';
 import {
   ActionBar,
   Button,
   DetailHeader,
+  EmptyState,
   IconButton,
   Notice,
   QueryFallback,
   Screen,
   ScrollScreen,
+  type QueryState,
 } from '../../components/ui';
 import { useSupplier } from '../../hooks/supplier/useSuppliers';
 import type { RootStackScreenProps } from '../../navigation/types';
+import type { SupplierLink } from '../../types/api';
+import { isNotFoundError } from '../../utils/errors';
 import { getSupplierLinkName } from '../../utils/suppliers';
 
-export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps<'SupplierDetail'>): ReactElement {
-  const { linkId } = route.params;
-  const query = useSupplier(linkId);
-  const link = query.data;
+interface SupplierDetailProps {
+  link: SupplierLink;
+  query: QueryState<unknown>;
+  onRemove: () => void;
+}
 
-  if (!link) {
-    return (
-      <ScrollScreen header={<DetailHeader title="Supplier" />}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
-
-  const { supplierId } = link;
+function SupplierDetail({ link, query, onRemove }: SupplierDetailProps): ReactElement {
+  const navigation = useNavigation();
+  const { id: linkId, supplierId } = link;
+  const overview = <SupplierOverview link={link} onRemove={onRemove} />;
   const header = (
     <DetailHeader
       title={getSupplierLinkName(link)}
@@ -48,7 +50,7 @@ export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps
   if (supplierId === null) {
     return (
       <ScrollScreen header={header} refreshQuery={query}>
-        <SupplierOverview link={link} />
+        {overview}
         <Notice
           tone="info"
           title="Waiting for them to join"
@@ -69,9 +71,40 @@ export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps
     >
       <JobHistoryList
         filters={{ supplierId }}
-        header={<SupplierOverview link={link} />}
+        header={overview}
         emptyMessage="Jobs that you send to this supplier will appear here."
       />
     </Screen>
+  );
+}
+
+export function SupplierDetailScreen({ navigation, route }: RootStackScreenProps<'SupplierDetail'>): ReactElement {
+  const query = useSupplier(route.params.linkId);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const link = query.data;
+  const isRemoved = isNotFoundError(query.error);
+
+  // The sheet stays mounted, because the removal's refetch may finish before the sheet has closed.
+  return (
+    <>
+      {link && !isRemoved ? (
+        <SupplierDetail link={link} query={query} onRemove={() => setIsSheetVisible(true)} />
+      ) : (
+        <ScrollScreen header={<DetailHeader title={link ? getSupplierLinkName(link) : 'Supplier'} />}>
+          {isRemoved ? (
+            <EmptyState
+              icon="people"
+              tone="neutral"
+              title="No longer in your list"
+              message="Past jobs with this supplier stay in the Jobs tab."
+              action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </ScrollScreen>
+      )}
+      {link && <RemoveSupplierSheet link={link} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />}
+    </>
   );
 }

@@ -3,14 +3,11 @@ import { addDays } from 'date-fns';
 
 import { buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
 import { useQueueStore } from '../../stores/queue/queueStore';
+import { pressButton } from '../../testing/controls';
 import { renderTab } from '../../testing/render';
 
 function renderSupplierProfile(overrides = {}) {
   return renderTab('Profile', { server: createMemoryServer({ user: buildSupplier(overrides) }) });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows a supplier’s name, company and trade', async () => {

@@ -17,10 +17,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAdministratorList, useRemoveAdministrator } from '../../hooks/account/useAdministrators';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import type { AdministratorLink } from '../../types/api';
-
-function getAdministratorName({ company, displayName }: AdministratorLink): string {
-  return company ?? displayName;
-}
+import { getPartyName } from '../../utils/jobs';
 
 export function AdministratorsScreen(): ReactElement {
   const { snackbar } = useServices();
@@ -32,12 +29,12 @@ export function AdministratorsScreen(): ReactElement {
   const removal = useRemoveAdministrator(selection.linkId);
 
   function confirmRemoval(link: AdministratorLink): void {
-    setSelection({ linkId: link.id, name: getAdministratorName(link) });
+    setSelection({ linkId: link.id, name: getPartyName(link) });
     setIsConfirming(true);
   }
 
   function renderAdministrator(link: AdministratorLink): ReactElement {
-    const name = getAdministratorName(link);
+    const name = getPartyName(link);
     return (
       <Card>
         <ListRow
