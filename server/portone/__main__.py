@@ -14,7 +14,7 @@ from portone.files.storage import DirectoryFileStorage
 from portone.migrate import upgrade_database
 from portone.notifications.mail import SmtpMailSender
 from portone.notifications.push import SocketPushSender
-from portone.server import create_server
+from portone.server import run_server
 from portone.services import Services
 from portone.settings import ProductionSettings
 from portone.worker import run_worker
@@ -50,7 +50,7 @@ def main() -> None:
     if arguments.command == "migrate":
         upgrade_database(settings.database_url)
     elif arguments.command == "api":
-        create_server(create_app(settings, create_services(settings)), arguments.host, arguments.port).run()
+        run_server(create_app(settings, create_services(settings)), arguments.host, arguments.port)
     else:
         run_worker(settings, create_services(settings))
 

@@ -29,7 +29,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         await asyncio.wait([listener])
         await runtime.engine.dispose()
 
-    app = FastAPI(lifespan=run_listener, openapi_url=None)
+    app = FastAPI(
+        lifespan=run_listener, openapi_url=None, telemetry={"tracing": False, "metrics": False, "logs": False}
+    )
     app.state.runtime = runtime
     app.state.event_hub = event_hub
     app.add_middleware(BodyLimitMiddleware, limits_by_path={"/files": UPLOAD_BODY_LIMIT})

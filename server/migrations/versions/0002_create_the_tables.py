@@ -197,7 +197,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(admin_company, '') || ' ' || coalesce(damage_description, ''))",
+                "fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(coalesce(admin_company, admin_name), '') || ' ' || coalesce(damage_description, ''))",
                 persisted=True,
             ),
             nullable=False,
@@ -206,7 +206,7 @@ def upgrade() -> None:
             "search_prefixes",
             postgresql.ARRAY(sa.Text()),
             sa.Computed(
-                "extract_word_prefixes(fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(admin_company, '') || ' ' || coalesce(damage_description, '')))",
+                "extract_word_prefixes(fold_text(coalesce(number::text, '') || ' ' || coalesce(building_name, '') || ' ' || coalesce(street, '') || ' ' || coalesce(city, '') || ' ' || coalesce(work_type, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(supplier_company, '') || ' ' || coalesce(coalesce(admin_company, admin_name), '') || ' ' || coalesce(damage_description, '')))",
                 persisted=True,
             ),
             nullable=False,

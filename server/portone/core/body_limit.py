@@ -31,11 +31,10 @@ class BodyLimitMiddleware:
 
         limit = self.limits_by_path.get(scope["path"], JSON_BODY_LIMIT)
         request = Request(scope)
-        content_length = request.headers.get("content-length")
-        if content_length is None:
+        if "transfer-encoding" in request.headers:
             request.state.body_limit_message = limit.message
             await RequestBodyLimitMiddleware(self.app, limit.max_bytes)(scope, receive, send)
-        elif int(content_length) > limit.max_bytes:
+        elif int(request.headers.get("content-length", 0)) > limit.max_bytes:
             await build_too_large_response(limit.message)(scope, receive, send)
         else:
             await self.app(scope, receive, send)

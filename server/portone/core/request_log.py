@@ -31,20 +31,23 @@ class RequestLogMiddleware:
         start_time = time.perf_counter()
         status_code: int | None = None
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                MutableHeaders(scope=message).append("X-Request-ID", request_id)
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Request-ID", request_id)
+                # iOS writes any other response to a disk cache that outlives sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         except ClientDisconnect:
             logger.info("client_disconnected")
         except Exception as error:
             if status_code is not None:
                 raise
-            await handle_unexpected_error(error)(scope, receive, send_with_request_id)
+            await handle_unexpected_error(error)(scope, receive, send_with_headers)
         duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
         logger.info("request", method=scope["method"], path=scope["path"], status=status_code, duration_ms=duration_ms)

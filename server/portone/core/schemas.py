@@ -48,7 +48,9 @@ def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-def check_phone_number(text: str) -> str:
+def normalize_phone_number(text: str) -> str:
+    # A number copied from a contact card carries invisible direction marks and typographic hyphens.
+    text = re.sub(r"[\u2010-\u2015]", "-", re.sub(r"[\u200e\u200f\u202a-\u202e\u2066-\u2069]", "", text)).strip()
     if not re.fullmatch(r"\+?[0-9]{5,15}", re.sub(r"[\s()./-]", "", text)):
         raise ValueError("Enter a phone number, such as +39 333 123 4567.")
     return text
@@ -61,7 +63,7 @@ def limit_text(max_length: int) -> StringConstraints:
 Name = Annotated[str, limit_text(MAX_NAME_LENGTH), AfterValidator(reject_nul)]
 Note = Annotated[str, limit_text(MAX_NOTE_LENGTH), AfterValidator(reject_nul)]
 Description = Annotated[str, limit_text(MAX_DESCRIPTION_LENGTH), AfterValidator(reject_nul)]
-Phone = Annotated[str, limit_text(30), AfterValidator(check_phone_number)]
+Phone = Annotated[str, limit_text(30), AfterValidator(normalize_phone_number)]
 
 OptionalName = Annotated[Name | None, BeforeValidator(convert_blank_to_none)]
 OptionalNote = Annotated[Note | None, BeforeValidator(convert_blank_to_none)]

@@ -8,8 +8,9 @@ from portone.core.sql import build_in_condition
 from portone.duvri.models import DuvriAcknowledgementModel, DuvriVersionModel
 from portone.job_report.content import EVENT_TEMPLATES, AcknowledgedDuvri, JobReportContent, OfferEvent
 from portone.jobs.access import get_job_row
-from portone.jobs.detail import get_job
+from portone.jobs.detail import get_job_document
 from portone.jobs.models import JobEventModel, JobModel
+from portone.jobs.schemas import Job
 from portone.reports.queries import get_report
 from portone.statements.queries import get_statement
 from portone.updates.models import UpdateModel
@@ -46,7 +47,7 @@ SELECT_UPDATES = SELECT_VISIBLE_UPDATES.order_by(UpdateModel.created_at, UpdateM
 
 
 async def get_job_report_content(context: Context, job_id: UUID) -> JobReportContent:
-    job = await get_job(context, job_id)
+    job = Job.model_validate_json(await get_job_document(context, job_id))
     # A supplier's `attempts` is empty, which keeps other suppliers' offers out of that copy.
     job_ids = [attempt.id for attempt in job.attempts] or [job_id]
     parameters = {"job_id": job_id, "now": context.now}

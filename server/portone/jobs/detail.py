@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, and_, any_, bindparam, case, func, or_, select
+from sqlalchemy import JSON, ColumnElement, SQLColumnExpression, and_, any_, bindparam, case, func, null, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
@@ -17,8 +17,8 @@ from portone.core.sql import build_in_condition, build_json_object
 from portone.duvri.models import DuvriAcknowledgementModel, DuvriVersionModel
 from portone.files.models import AttachmentModel, FileKind, FileModel
 from portone.jobs.models import ACCEPTED_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, JobModel, JobStatus
-from portone.jobs.schemas import Job, JobAttempt
-from portone.jobs.summary import build_job_fields, get_owner_column, select_job_summary
+from portone.jobs.schemas import JobAttempt
+from portone.jobs.summary import get_owner_column, select_job_document
 from portone.reports.models import ReportLineModel
 from portone.statements.models import StatementModel
 from portone.suppliers.models import LinkModel
@@ -148,42 +148,41 @@ def build_fallback_suppliers_column() -> ColumnElement[Any]:
         .order_by(func.array_position(JobModel.fallback_supplier_ids, UserModel.id))
         .scalar_subquery()
     )
-    return func.to_json(func.array(entries), type_=JSON)
+    return func.array(entries)
 
 
 @cache
 def build_detail_statement(role: Role | None) -> AnySelect:
-    statement = (
-        select_job_summary(role)
-        .add_columns(
-            FILE_KEYS.label("file_keys"),
-            VISIT_TOTALS.label("visits"),
-            UPDATE_TOTALS.label("updates"),
-            REPORT_TOTALS.label("report"),
-            LATEST_STATEMENT.label("statement"),
-        )
-        .where(JobModel.id == bindparam("job_id"), get_owner_column(role) == bindparam("user_id"))
-    )
+    fields: dict[str, SQLColumnExpression[Any]] = {
+        "file_keys": FILE_KEYS,
+        "visits": VISIT_TOTALS,
+        "updates": UPDATE_TOTALS,
+        "report": REPORT_TOTALS,
+        "statement": LATEST_STATEMENT,
+    }
     if role == Role.ADMIN:
-        return statement.add_columns(
-            ACCESS_NOTES.label("access_notes"),
-            build_duvri_column(OPEN_STATUSES).label("duvri"),
-            JobModel.previous_job_id,
-            JobModel.offer_timeout_minutes,
-            build_attempts_column().label("attempts"),
-            build_fallback_suppliers_column().label("fallback_suppliers"),
-        )
-    return statement.add_columns(
-        case((build_in_condition(JobModel.status, *ACCEPTED_STATUSES), ACCESS_NOTES)).label("access_notes"),
-        build_duvri_column(ACCEPTED_STATUSES).label("duvri"),
+        fields["access_notes"] = ACCESS_NOTES
+        fields["duvri"] = build_duvri_column(OPEN_STATUSES)
+        fields["previous_job_id"] = JobModel.previous_job_id
+        fields["offer_timeout_minutes"] = JobModel.offer_timeout_minutes
+        fields["attempts"] = build_attempts_column()
+        fields["fallback_suppliers"] = build_fallback_suppliers_column()
+    else:
+        fields["access_notes"] = case((build_in_condition(JobModel.status, *ACCEPTED_STATUSES), ACCESS_NOTES))
+        fields["duvri"] = build_duvri_column(ACCEPTED_STATUSES)
+        fields["previous_job_id"] = fields["offer_timeout_minutes"] = null()
+        fields["attempts"] = fields["fallback_suppliers"] = func.json_build_array()
+    return select_job_document(role, **fields).where(
+        JobModel.id == bindparam("job_id"), get_owner_column(role) == bindparam("user_id")
     )
 
 
-async def get_job(context: Context, job_id: UUID) -> Job:
+async def get_job_document(context: Context, job_id: UUID) -> str:
+    """Return a `Job` as JSON text."""
     row = await context.fetch_optional(
         build_detail_statement(context.caller.role),
         {"job_id": job_id, "user_id": context.caller.id, "now": context.now},
     )
     if row is None:
         raise NotFoundError("job")
-    return Job.model_validate(build_job_fields(row, context.caller.role))
+    return str(row.document)

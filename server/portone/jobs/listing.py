@@ -1,5 +1,6 @@
 """Job lists and counts. Each combination of filters has one statement, built on first use."""
 
+import re
 from contextlib import nullcontext
 from dataclasses import dataclass
 from functools import cache
@@ -16,8 +17,11 @@ from portone.core.paging import AnySelect, Page, PagedStatement, PageRequest
 from portone.core.search import build_folded_words, build_search_conditions, build_search_parameters
 from portone.core.sql import build_in_condition
 from portone.jobs.models import ACCEPTED_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, JobModel, JobStatus
-from portone.jobs.schemas import JobCounts, JobGroup, JobSummary
-from portone.jobs.summary import ON_SITE_SINCE, build_job_fields, get_owner_column, select_job_summary
+from portone.jobs.schemas import JobCounts, JobGroup
+from portone.jobs.summary import ON_SITE_SINCE, get_owner_column, select_job_document
+
+# The app writes "Job 142", and people also type "n. 142". The search text holds only the number.
+JOB_NUMBER_LABEL = re.compile(r"\b(job|n[or]?)[\s.°#]*(?=\d)", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -71,7 +75,7 @@ def build_prefix_condition(word_count: int) -> ColumnElement[bool]:
 def build_list_statement(
     role: Role | None, group: JobGroup | None, has_building: bool, has_supplier: bool, word_count: int
 ) -> PagedStatement:
-    statement = select_job_summary(role).where(
+    statement = select_job_document(role).where(
         build_visibility_condition(role), *build_search_conditions(JobModel.search_text, word_count)
     )
     if word_count:
@@ -85,9 +89,10 @@ def build_list_statement(
     return PagedStatement(statement, JobModel.created_at, JobModel.id)
 
 
-async def list_jobs(context: Context, job_filter: JobFilter, page: PageRequest) -> Page[JobSummary]:
+async def list_jobs(context: Context, job_filter: JobFilter, page: PageRequest) -> Page[str]:
+    """Return a page of `JobSummary` objects, each as JSON text."""
     role = context.caller.role
-    words = build_search_parameters(job_filter.search)
+    words = build_search_parameters(JOB_NUMBER_LABEL.sub("", job_filter.search))
     statement = build_list_statement(
         role, job_filter.group, job_filter.building_id is not None, job_filter.supplier_id is not None, len(words)
     )
@@ -100,9 +105,7 @@ async def list_jobs(context: Context, job_filter: JobFilter, page: PageRequest) 
     }
     # Common words are found fastest by reading from the newest job, and rare ones through the search index.
     async with force_custom_plans(context) if words else nullcontext():
-        return await statement.fetch_page(
-            context, page, parameters, lambda row: JobSummary.model_validate(build_job_fields(row, role))
-        )
+        return await statement.fetch_page(context, page, parameters, lambda row: row.document)
 
 
 @cache

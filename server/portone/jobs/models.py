@@ -64,7 +64,7 @@ SEARCH_TEXT_SQL = build_folded_sql(
     "work_type",
     "supplier_name",
     "supplier_company",
-    "admin_company",
+    "coalesce(admin_company, admin_name)",
     "damage_description",
 )
 

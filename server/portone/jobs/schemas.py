@@ -186,10 +186,10 @@ class Job(JobSummary):
     updates: UpdateTotals
     report: ReportTotals
     statement: StatementSummary | None
-    previous_job_id: UUID | None = None
-    attempts: list[JobAttempt] = Field(default_factory=list)
-    fallback_suppliers: list[FallbackSupplier] = Field(default_factory=list)
-    offer_timeout_minutes: int | None = None
+    previous_job_id: UUID | None
+    attempts: list[JobAttempt]
+    fallback_suppliers: list[FallbackSupplier]
+    offer_timeout_minutes: int | None
 
 
 class JobCounts(ApiModel):

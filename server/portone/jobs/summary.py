@@ -1,34 +1,21 @@
-"""The columns that job lists and the job detail share, and their mapping to a response."""
+"""The fields that job lists and the job detail share."""
 
+import json
 from typing import Any
 
-from sqlalchemy import ColumnElement, case, null, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, case, cast, func, literal_column, null, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from portone.accounts.models import Role, UserModel
-from portone.core.database import Record
 from portone.core.paging import AnySelect
 from portone.core.sql import build_in_condition, build_json_object
-from portone.jobs.models import JobEventModel, JobModel, JobStatus
+from portone.jobs.models import JOB_COLUMNS, JobEventModel, JobModel, JobStatus
 from portone.jobs.schemas import JobSummary
 from portone.jobs.transitions import get_allowed_actions
 from portone.suppliers.contact import VISIBLE_PHONE
 from portone.suppliers.models import LinkModel
 from portone.visits.duration import IS_ON_SITE
 from portone.visits.models import VisitModel
-
-SNAPSHOT_COLUMNS = (
-    JobModel.building_name,
-    JobModel.street,
-    JobModel.city,
-    JobModel.postcode,
-    JobModel.province,
-    JobModel.supplier_name,
-    JobModel.supplier_company,
-    JobModel.admin_name,
-    JobModel.admin_company,
-)
-COPIED_COLUMNS = [column for column in JobModel.__table__.columns if column.name in JobSummary.model_fields]
 
 IS_ACTIVE = build_in_condition(JobModel.status, JobStatus.ACTIVE)
 ON_SITE_SINCE = case(
@@ -54,39 +41,43 @@ def get_owner_column(role: Role | None) -> InstrumentedAttribute[Any]:
     return JobModel.admin_id if role == Role.ADMIN else JobModel.supplier_id
 
 
-def select_job_summary(role: Role | None) -> AnySelect:
-    """Select what `role` sees of a job, with the other party's phone number. The statement takes `now`."""
-    supplier_phone: ColumnElement[Any] = SUPPLIER_PHONE if role == Role.ADMIN else null()
-    admin_phone: ColumnElement[Any] = null() if role == Role.ADMIN else ADMIN_PHONE
-    return select(
-        *COPIED_COLUMNS,
-        *SNAPSHOT_COLUMNS,
-        JobModel.is_latest,
-        ON_SITE_SINCE.label("on_site_since"),
-        case((IS_ACTIVE, LAST_EVENT)).label("last_event"),
-        supplier_phone.label("supplier_phone"),
-        admin_phone.label("admin_phone"),
+def build_allowed_actions_column(role: Role | None) -> ColumnElement[Any]:
+    """Render the transition table's answers for `role` as a CASE over the job's status."""
+
+    def build_actions(status: JobStatus) -> ColumnElement[Any]:
+        return literal_column(f"'{json.dumps(get_allowed_actions(role, status, is_latest=True))}'::json")
+
+    branches = [(build_in_condition(JobModel.status, status), build_actions(status)) for status in JobStatus]
+    return case((JobModel.is_latest, case(*branches)), else_=func.json_build_array())
+
+
+def select_job_document(role: Role | None, **extra_fields: SQLColumnExpression[Any]) -> AnySelect:
+    """Select what `role` sees of a job: the fields of `JobSummary` and `extra_fields`. The statement takes `now`.
+
+    The column `document` is the response's JSON text. Decoding and re-encoding it would halve the lists' throughput.
+    """
+    document = build_json_object(
+        **{column.name: column for column in JOB_COLUMNS if column.name in JobSummary.model_fields},
+        building=build_json_object(
+            name=JobModel.building_name,
+            street=JobModel.street,
+            city=JobModel.city,
+            postcode=JobModel.postcode,
+            province=JobModel.province,
+        ),
+        supplier=build_json_object(
+            display_name=JobModel.supplier_name,
+            company=JobModel.supplier_company,
+            phone=SUPPLIER_PHONE if role == Role.ADMIN else null(),
+        ),
+        admin=build_json_object(
+            display_name=JobModel.admin_name,
+            company=JobModel.admin_company,
+            phone=ADMIN_PHONE if role == Role.SUPPLIER else null(),
+        ),
+        on_site_since=ON_SITE_SINCE,
+        last_event=case((IS_ACTIVE, LAST_EVENT)),
+        allowed_actions=build_allowed_actions_column(role),
+        **extra_fields,
     )
-
-
-def build_job_fields(row: Record, role: Role | None) -> dict[str, Any]:
-    fields = dict(zip(row._fields, row, strict=True))
-    fields["building"] = {
-        "name": fields["building_name"],
-        "street": fields["street"],
-        "city": fields["city"],
-        "postcode": fields["postcode"],
-        "province": fields["province"],
-    }
-    fields["supplier"] = {
-        "display_name": fields["supplier_name"],
-        "company": fields["supplier_company"],
-        "phone": fields["supplier_phone"],
-    }
-    fields["admin"] = {
-        "display_name": fields["admin_name"],
-        "company": fields["admin_company"],
-        "phone": fields["admin_phone"],
-    }
-    fields["allowed_actions"] = get_allowed_actions(role, fields["status"], fields["is_latest"])
-    return fields
+    return select(JobModel.id, cast(document, Text).label("document"))

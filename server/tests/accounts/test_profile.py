@@ -41,6 +41,12 @@ async def test_phone_is_accepted_as_people_write_it(admin, phone):
     assert (await admin.put("/me", **ADMIN_PROFILE, phone=f" {phone} "))["phone"] == phone
 
 
+async def test_phone_pasted_from_a_contact_card_is_cleaned(admin):
+    user = await admin.put("/me", **ADMIN_PROFILE, phone="\u202a+39 333\u2011123\u20114567\u202c")
+
+    assert user["phone"] == "+39 333-123-4567"
+
+
 @pytest.mark.parametrize("phone", ["call me", "123", "*21*333123456#"])
 async def test_text_that_is_no_phone_number_is_refused(admin, phone):
     response = await admin.request("PUT", "/me", {**ADMIN_PROFILE, "phone": phone})

@@ -85,6 +85,19 @@ async def test_search_covers_building_damage_work_supplier_and_number(
     assert await list_work_types(admin, search=search) == ["Heating"]
 
 
+@pytest.mark.parametrize("search", ["Job 1", "n. 1", "#1"])
+async def test_search_finds_a_number_as_people_write_it(admin, offered_job, search):
+    assert await list_work_types(admin, search=search) == ["Plumbing"]
+
+
+async def test_supplier_finds_an_administrator_who_has_no_company(create_admin, create_supplier):
+    admin, supplier = await create_admin(company=None), await create_supplier()
+    await admin.link_supplier(supplier)
+    await admin.create_job(await admin.create_building(), supplier)
+
+    assert await list_work_types(supplier, search="bianchi") == ["Plumbing"]
+
+
 async def test_search_finds_no_job_of_another_administrator(offered_job, create_admin):
     assert await list_work_types(await create_admin(), search="aurora") == []
 

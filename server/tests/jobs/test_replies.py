@@ -91,3 +91,7 @@ async def test_accept_racing_cancel_leaves_one_consistent_result(admin, building
 
         job = await admin.get_job(job)
         assert (job["status"], acceptance.status_code) == ("cancelled", 200 if job["acceptedAt"] else 409)
+
+
+async def test_access_notes_must_not_be_kept_in_an_http_cache(supplier, active_job):
+    assert (await supplier.request("GET", f"/jobs/{active_job['id']}")).headers["Cache-Control"] == "no-store"
