@@ -11,7 +11,7 @@ from httpx import AsyncClient
 from benchmarks.faults.deployment import ServerProcess
 from dev.api_user import DEFAULT_BUILDING, register_user
 from dev.databases import create_scratch_database
-from dev.processes import TIMEOUT_SECONDS, poll_until, reserve_port
+from dev.processes import TIMEOUT_SECONDS, is_api_healthy, poll_until, reserve_port
 from portone.migrate import upgrade_database
 from tests.support.sockets import connect_events, receive_event
 
@@ -55,7 +55,7 @@ async def logged_session(tmp_path_factory):
             connection.execute(REFUSE_NAME)
         api = ServerProcess(database_url, tmp_path_factory.mktemp("logs"), port)
         try:
-            await poll_until(api.is_healthy, "the API process to start")
+            await poll_until(lambda: is_api_healthy(port), "the API process to start")
             token, responses = await send_requests(f"127.0.0.1:{port}")
         finally:
             api.process.terminate()
