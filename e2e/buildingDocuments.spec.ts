@@ -2,18 +2,20 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { chooseFiles, createPdf, expect, test } from './support';
-import { fillFields, openTab } from './support/accounts';
-import { getVisibleText } from './support/jobs';
 import {
-  acknowledgeDuvri,
+  chooseFiles,
+  createPdf,
+  expect,
+  fillFields,
   getButton,
+  getCard,
   getHeading,
-  openBuildingSection,
-  openJob,
-  openScanner,
-  shareFile,
-} from './support/site';
+  getVisibleText,
+  openTab,
+  test,
+  waitUntilCached,
+} from './support';
+import { acknowledgeDuvri, openBuildingSection, openJob, openScanner, shareFile } from './support/site';
 
 /** Lists the paths in the browser's stand-in for the phone's file store. */
 function listStoredFiles(page: Page) {
@@ -44,7 +46,7 @@ test('acceptance check 1: new building', async ({ arrange, openPhone }) => {
     Province: 'mi',
   });
   await getButton(page, 'Save building').click();
-  await getButton(page, /^Back$/).click();
+  await getButton(page, 'Back').click();
   await openBuildingSection(page, 'QR code');
 
   await expect(page.getByRole('img', { name: 'QR code of Condominio Aurora' })).toBeVisible();
@@ -104,15 +106,15 @@ test('a renamed Word file is refused, and the next PDF becomes the current versi
   ]);
   await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText('This file is not a PDF');
-  await expect(getButton(page, 'First.pdf')).toContainText('Current');
+  await expect(getCard(page, 'First.pdf')).toContainText('Current');
 
   await chooseFiles(getButton(page, 'Choose another'), [await createPdf(browser, 'DUVRI Forlì.pdf')]);
   await getButton(page, 'Publish').click();
-  await expect(getButton(page, 'DUVRI Forlì.pdf')).toContainText('Current');
-  await expect(getButton(page, 'First.pdf')).toContainText('Replaced');
+  await expect(getCard(page, 'DUVRI Forlì.pdf')).toContainText('Current');
+  await expect(getCard(page, 'First.pdf')).toContainText('Replaced');
 
   await page.getByRole('radio', { name: 'Read by' }).click();
-  await expect(getButton(page, 'Marco Ferri')).toContainText(/Read on .*Replaced version of/);
+  await expect(getCard(page, 'Marco Ferri')).toContainText(/Read on .*Replaced version of/);
 });
 
 test('the DUVRI downloads on acceptance and opens offline after a restart', async ({ arrange, browser, openPhone }) => {
@@ -123,7 +125,7 @@ test('the DUVRI downloads on acceptance and opens offline after a restart', asyn
   await getButton(page, 'View offer').click();
   await getButton(page, 'Accept job').click();
   await expect.poll(() => listStoredFiles(page)).toContain(`downloads/${fileKey}/DUVRI.pdf`);
-  await page.waitForFunction((key) => Object.values(localStorage).some((value) => value.includes(key)), fileKey);
+  await waitUntilCached(page, fileKey);
 
   await phone.goOffline();
   await phone.restart();

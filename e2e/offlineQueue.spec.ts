@@ -1,12 +1,11 @@
-import { createPhoto, expect, test } from './support';
-import { openTab, signOut } from './support/accounts';
-import { getJobCard, getVisibleText } from './support/jobs';
+import { createPhoto, expect, getButton, getHeading, getVisibleText, openTab, test, waitUntilCached } from './support';
+import { signOut } from './support/accounts';
+import { getJobCard } from './support/jobs';
 import {
   addLine,
   COPPER_ELBOWS,
   createSilentScene,
   expectLoadedPhotos,
-  getButton,
   leaveSection,
   listUpdates,
   openSection,
@@ -16,14 +15,9 @@ import {
 const NOTE = 'The leak is stopped.';
 const SENT_UPDATE = { note: NOTE, attachments: [{ kind: 'photo' }, { kind: 'photo' }] };
 
-/** Resolves once the read cache, which is written at most once a second, holds `text`. */
-function waitUntilCached(page, text) {
-  return page.waitForFunction((expected) => Object.values(localStorage).join().includes(expected), text);
-}
-
 async function queuePhotosOffline(phone, browser) {
   await openSection(phone.page, 'Updates');
-  await expect(phone.page.getByRole('heading', { name: 'No updates' })).toBeVisible();
+  await expect(getHeading(phone.page, 'No updates')).toBeVisible();
   await phone.goOffline();
   await postUpdate(phone.page, NOTE, [await createPhoto(browser, 0), await createPhoto(browser, 1)]);
 }
@@ -164,8 +158,8 @@ test('accepting a job makes its updates and report open offline', async ({ arran
   await phone.restart();
 
   await openSection(page, 'Updates');
-  await expect(page.getByRole('heading', { name: 'No updates' })).toBeVisible();
+  await expect(getHeading(page, 'No updates')).toBeVisible();
   await leaveSection(page);
   await openSection(page, 'Work report');
-  await expect(page.getByRole('heading', { name: 'No hours or materials' })).toBeVisible();
+  await expect(getHeading(page, 'No hours or materials')).toBeVisible();
 });

@@ -1,10 +1,22 @@
 import { readFile } from 'node:fs/promises';
 
-import { createPdf, createPhoto, expect, test } from './support';
-import { fillFields, openTab } from './support/accounts';
+import {
+  createPdf,
+  createPhoto,
+  expect,
+  fillFields,
+  getButton,
+  getCard,
+  getHeading,
+  getNotification,
+  getVisibleText,
+  openTab,
+  test,
+  WITHOUT_NOTIFICATIONS,
+} from './support';
 import { fillJob } from './support/dispatch';
-import { getJobCard, getVisibleText } from './support/jobs';
-import { getCodeText, getHeading, openScanner, shareFile } from './support/site';
+import { getJobCard } from './support/jobs';
+import { getCodeText, openScanner, shareFile } from './support/site';
 import {
   addReportLines,
   openStatement,
@@ -13,16 +25,16 @@ import {
   SAMPLE_MATERIAL,
   submitStatement,
 } from './support/statements';
-import { addLine, COPPER_ELBOWS, getButton, openSection, postUpdate } from './support/work';
+import { addLine, COPPER_ELBOWS, createSilentScene, openSection, postUpdate } from './support/work';
 
 const COMMENT = 'We agreed €35 an hour.';
 
-const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 const getRateField = (page) => page.getByRole('textbox', { name: 'Labour rate' });
 const getStatement = ({ admin, job }) => admin.api.get(`/jobs/${job.id}/statement`);
 
-async function createWorkedJob(arrange, overrides = {}) {
-  const scene = await arrange.createAcceptedJob(overrides);
+/** Notifications are off, because their banner covers the Back button and quotes the screen's text. */
+async function createWorkedJob(arrange) {
+  const scene = await createSilentScene(arrange);
   await addReportLines(scene, [SAMPLE_LABOUR, SAMPLE_MATERIAL]);
   return scene;
 }
@@ -46,7 +58,7 @@ test('acceptance check 7: report total', async ({ arrange, openPhone }) => {
   await addLine(page, 'material', COPPER_ELBOWS);
   await addLine(page, 'hours', { Hours: '2.5' });
   await getButton(page, 'Back').click();
-  await getRow(page, 'Final statement').click();
+  await getCard(page, /^Final statement/).click();
 
   await getRateField(page).fill('40.00');
 
@@ -56,7 +68,8 @@ test('acceptance check 7: report total', async ({ arrange, openPhone }) => {
 });
 
 test('acceptance check 10: statement returned', async ({ arrange, openPhone }) => {
-  const scene = await createWorkedJob(arrange);
+  const scene = await arrange.createAcceptedJob({ admin: await arrange.createAdmin(WITHOUT_NOTIFICATIONS) });
+  await addReportLines(scene, [SAMPLE_LABOUR, SAMPLE_MATERIAL]);
   await submitStatement(scene);
   const { page } = await openPhone(scene.supplier);
   await openSection(page, 'Work report');
@@ -70,7 +83,7 @@ test('acceptance check 10: statement returned', async ({ arrange, openPhone }) =
   await fillFields(adminPage, { Comment: COMMENT });
   await getButton(adminPage, 'Return statement').click();
 
-  const notification = page.getByRole('status', { name: 'New notification' });
+  const notification = getNotification(page);
   await expect(notification).toContainText(COMMENT);
   await expect(notification).toBeHidden();
   await addLine(page, 'hours', { Hours: '1' });
@@ -78,7 +91,7 @@ test('acceptance check 10: statement returned', async ({ arrange, openPhone }) =
     .poll(() => scene.admin.api.get(`/jobs/${scene.job.id}`))
     .toMatchObject({ status: 'active', report: { labourHours: 3.5 } });
   await getButton(page, 'Back').click();
-  await expect(getVisibleText(page, COMMENT)).toBeInViewport();
+  await expect(page.getByText(COMMENT, { exact: true })).toBeInViewport();
 });
 
 test('a job runs from offer to closed through both roles’ screens', async ({
@@ -89,8 +102,8 @@ test('a job runs from offer to closed through both roles’ screens', async ({
   openPhone,
 }) => {
   test.slow();
-  const admin = await arrange.createAdmin({ notificationsEnabled: false });
-  const supplier = await arrange.createSupplier(admin, { notificationsEnabled: false });
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const supplier = await arrange.createSupplier(admin, WITHOUT_NOTIFICATIONS);
   const building = await arrange.createBuilding(admin);
   await arrange.createBuilding(admin, { name: 'Palazzo Saffi' });
   await arrange.publishDuvri(admin, building, await createPdf(browser));
@@ -101,32 +114,32 @@ test('a job runs from offer to closed through both roles’ screens', async ({
   await test.step('the administrator offers the job, and the supplier accepts', async () => {
     await fillJob(adminPage);
     await getButton(adminPage, 'Send to Idraulica Ferri').click();
-    await page.getByRole('button', { name: 'View offer' }).click();
+    await getCard(page, 'View offer').click();
     await getButton(page, 'Accept job').click();
     await getButton(page, 'Go to job').click();
   });
 
   await test.step('the supplier reads the DUVRI and checks in', async () => {
-    await getRow(page, 'DUVRI').click();
+    await getCard(page, /^DUVRI/).click();
     await getButton(page, 'I have read this document').click();
     await scanCode(page, 'Checked in');
     await expect(getVisibleText(adminPage, /On site since/)).toBeVisible();
   });
 
   await test.step('the supplier records the work', async () => {
-    await getRow(page, 'Updates').click();
+    await getCard(page, /^Updates/).click();
     await postUpdate(page, 'The joint is replaced.', [await createPhoto(browser, 0)]);
     await getButton(page, 'Back').click();
-    await getRow(page, 'Work report').click();
+    await getCard(page, /^Work report/).click();
     await addLine(page, 'material', COPPER_ELBOWS);
     await addLine(page, 'hours', { Hours: '2.5' });
     await getButton(page, 'Back').click();
-    await expect(getRow(adminPage, 'Work report')).toContainText('2.5 h');
+    await expect(getCard(adminPage, /^Work report/)).toContainText('2.5 h');
   });
 
   await test.step('the statement leads to the check-out, and is then submitted', async () => {
     await clock.advance(146 * 60);
-    await getRow(page, 'Final statement').click();
+    await getCard(page, /^Final statement/).click();
     await getRateField(page).fill('40');
     await expect(getButton(page, 'Submit statement')).toBeDisabled();
     await scanCode(page, 'Checked out');
@@ -154,7 +167,7 @@ test('a resubmission keeps the rate and extra lines, and shows both totals', asy
   const { page } = await openPhone(scene.supplier, { locale: 'it-IT' });
   await openStatement(page);
   await expect(getRateField(page)).toHaveValue('40,00');
-  await expect(getRow(page, 'Edit Night call-out')).toBeVisible();
+  await expect(getCard(page, /^Edit Night call-out/)).toBeVisible();
 
   await getRateField(page).fill('35,00');
   await submitForm(page);
@@ -191,7 +204,7 @@ test('a statement drafted offline survives a restart and is submitted after reco
 });
 
 test('Close job shows the total, which then counts for the building', async ({ arrange, openPhone }) => {
-  const scene = await createWorkedJob(arrange, { admin: await arrange.createAdmin({ notificationsEnabled: false }) });
+  const scene = await createWorkedJob(arrange);
   await submitStatement(scene);
   const { page } = await openPhone(scene.admin);
   await getJobCard(page).click();
@@ -203,7 +216,7 @@ test('Close job shows the total, which then counts for the building', async ({ a
   await expect(getVisibleText(page, /^Job closed$/)).toBeVisible();
   await getButton(page, 'Back').click();
   await openTab(page, 'Buildings');
-  await page.getByRole('button', { name: 'Condominio Aurora' }).filter({ hasText: 'DUVRI' }).click();
+  await getCard(page, 'Condominio Aurora').filter({ hasText: 'DUVRI' }).click();
   await expect(getVisibleText(page, /^€137\.50$/)).toBeVisible();
 });
 
@@ -214,7 +227,7 @@ for (const role of ['admin', 'supplier']) {
     const { page } = await openPhone(scene[role]);
     await getJobCard(page).click();
 
-    const file = await shareFile(getRow(page, 'Job report'));
+    const file = await shareFile(getCard(page, /^Job report/));
 
     expect(file.suggestedFilename()).toBe('Job 1 report.pdf');
     expect(await readFile(await file.path(), 'latin1')).toMatch(/^%PDF-.*%%EOF\s*$/s);

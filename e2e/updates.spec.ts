@@ -1,13 +1,21 @@
-import { chooseFiles, createPdf, createPhoto, expect, test } from './support';
-import { fillFields } from './support/accounts';
-import { getVisibleText } from './support/jobs';
 import {
   addPhotos,
+  chooseFiles,
+  createPdf,
+  createPhoto,
+  expect,
+  fillFields,
+  getButton,
+  getHeading,
+  getNotification,
+  getPhotos,
+  getVisibleText,
+  test,
+} from './support';
+import {
   createSilentScene,
   createUpdate,
   expectLoadedPhotos,
-  getButton,
-  getPhotos,
   listUpdates,
   openSection,
   postUpdate,
@@ -51,7 +59,7 @@ test('the administrator is notified of an update and reads its PDF in the app', 
   await expect(getButton(page, 'Open Ordine n° 12.pdf')).toBeVisible();
   await getButton(page, 'Post update').click();
 
-  await expect(adminPage.getByRole('status', { name: 'New notification' })).toContainText('Waiting for parts');
+  await expect(getNotification(adminPage)).toContainText('Waiting for parts');
   await getButton(adminPage, 'Open Ordine n° 12.pdf').click();
   await expect(adminPage.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible();
 });
@@ -68,8 +76,8 @@ test('a deleted update disappears for the administrator too', async ({ arrange, 
   await getButton(page, 'Delete update').click();
   await getButton(page, 'Yes, delete').click();
 
-  await expect(page.getByRole('heading', { name: 'No updates' })).toBeVisible();
-  await expect(adminPage.getByRole('heading', { name: 'No updates' })).toBeVisible();
+  await expect(getHeading(page, 'No updates')).toBeVisible();
+  await expect(getHeading(adminPage, 'No updates')).toBeVisible();
 });
 
 test('a draft keeps its status, note and photo across a restart', async ({ arrange, openPhone, browser }) => {

@@ -1,14 +1,20 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Visit } from '../src/types/api';
-import { createPdf, expect, test, type JobScene } from './support';
-import { openTab } from './support/accounts';
-import { getVisibleText } from './support/jobs';
+import {
+  createPdf,
+  expect,
+  getButton,
+  getCard,
+  getHeading,
+  getVisibleText,
+  openTab,
+  test,
+  type JobScene,
+} from './support';
 import {
   advanceToNextMorning,
-  getButton,
   getCodeText,
-  getHeading,
   openBuildingSection,
   openJob,
   openScanner,
@@ -86,10 +92,10 @@ test('acceptance check 6: check in and out, with the QR code that the app drew',
   const [checkIn, checkOut] = [formatTime(openVisit?.checkInAt), formatTime(visit?.checkOutAt)];
   const duration = `2 h ${Math.round((Date.parse(`${visit?.checkOutAt}`) - Date.parse(`${visit?.checkInAt}`)) / 60_000) - 120} min`;
   expect(visit?.durationSeconds).toBeGreaterThanOrEqual(VISIT_SECONDS);
-  await getButton(page, /^Back$/).click();
+  await getButton(page, 'Back').click();
   await openTab(page, 'Attendance');
   await expect(getVisibleText(page, '1 visit on 1 day')).toBeVisible();
-  await expect(getButton(page, `${checkIn} – ${checkOut}`)).toContainText(duration);
+  await expect(getCard(page, `${checkIn} – ${checkOut}`)).toContainText(duration);
   await expect(page.getByLabel(`Monthly total: ${duration}`)).toBeVisible();
 
   await adminPage.reload();
@@ -173,7 +179,7 @@ test('the On site banner is on every tab until the job is cancelled', async ({ a
   const scene = await arrange.createAcceptedJob();
   await arrange.scanQrCode(scene);
   const { page } = await openPhone(scene.supplier);
-  const banner = getButton(page, 'On site at Condominio Aurora');
+  const banner = getCard(page, 'On site at Condominio Aurora');
 
   for (const tab of ['Jobs', 'Attendance', 'Profile']) {
     await openTab(page, tab);

@@ -1,7 +1,6 @@
-import { expect, test } from './support';
-import { fillFields } from './support/accounts';
-import { getVisibleText } from './support/jobs';
-import { addLine, COPPER_ELBOWS, createLine, getButton, openSection } from './support/work';
+import { expect, fillFields, getButton, getCard, getHeading, getVisibleText, test } from './support';
+import { recordVisit } from './support/site';
+import { addLine, COPPER_ELBOWS, createLine, fillReport, openSection } from './support/work';
 
 const getRunningTotal = (page) => page.getByRole('group', { name: 'Running total' });
 const getReport = ({ admin, job }) => admin.api.get(`/jobs/${job.id}/report`);
@@ -31,12 +30,12 @@ test('the administrator follows lines live as they are added, edited and deleted
   await addLine(page, 'hours', { Hours: '2.5' });
   await expect(getRunningTotal(adminPage)).toHaveAccessibleName(/€37\.50 materials, 2\.5 h labour/);
 
-  await page.getByRole('button', { name: 'Copper elbow 22 mm' }).click();
+  await getCard(page, 'Copper elbow 22 mm').click();
   await fillFields(page, { Quantity: '4' });
   await getButton(page, 'Save changes').click();
   await expect(getRunningTotal(adminPage)).toContainText('€50.00');
 
-  await page.getByRole('button', { name: 'Copper elbow 22 mm' }).click();
+  await getCard(page, 'Copper elbow 22 mm').click();
   await fillFields(page, { Quantity: '5' });
   await getButton(page, 'Delete line').click();
   await getButton(page, 'Yes, delete').click();
@@ -48,7 +47,7 @@ test('an Italian phone types and shows decimal commas, offline too', async ({ ar
   const scene = await arrange.createAcceptedJob();
   const { page, goOffline, goOnline } = await openPhone(scene.supplier, { locale: 'it-IT' });
   await openSection(page, 'Work report');
-  await expect(page.getByRole('heading', { name: 'No hours or materials' })).toBeVisible();
+  await expect(getHeading(page, 'No hours or materials')).toBeVisible();
   await goOffline();
 
   await addLine(page, 'material', { Description: 'Tubo di rame', Quantity: '1,005', 'Unit price': '1,00' });
@@ -62,9 +61,7 @@ test('an Italian phone types and shows decimal commas, offline too', async ({ ar
 
 test('a finished visit becomes a labour line with one tap', async ({ arrange, openPhone, clock }) => {
   const scene = await arrange.createAcceptedJob();
-  await arrange.scanQrCode(scene);
-  await clock.advance(146 * 60);
-  await arrange.scanQrCode(scene);
+  await recordVisit(arrange, clock, scene, 146);
   const { page } = await openPhone(scene.supplier);
   await openSection(page, 'Work report');
 
@@ -85,7 +82,7 @@ test('a material from another job is suggested with its unit and last price', as
   await getButton(page, 'Add material').click();
 
   await fillFields(page, { Description: 'pipe' });
-  await page.getByRole('button', { name: 'Copper pipe 22 mm' }).click();
+  await getCard(page, 'Copper pipe 22 mm').click();
 
   await expect(page.getByRole('textbox', { name: 'Unit', exact: true })).toHaveValue('m');
   await expect(page.getByRole('textbox', { name: 'Unit price' })).toHaveValue('8.90');
@@ -93,9 +90,7 @@ test('a material from another job is suggested with its unit and last price', as
 
 test('a report of 500 lines renders a window of them and names the limit', async ({ arrange, openPhone }) => {
   const scene = await arrange.createAcceptedJob();
-  for (let number = 1; number <= 500; number += 1) {
-    await createLine(scene, { description: `Part ${number}`, quantity: 1, unitPriceCents: 100 });
-  }
+  await fillReport(scene);
   const { page } = await openPhone(scene.supplier);
 
   await openSection(page, 'Work report');
@@ -103,5 +98,5 @@ test('a report of 500 lines renders a window of them and names the limit', async
   await expect(getRunningTotal(page)).toContainText('€500.00');
   await expect(page.getByText('A work report can have at most 500 lines.')).toBeVisible();
   await expect(getButton(page, 'Add material')).toBeDisabled();
-  expect(await page.getByRole('button', { name: /^Part \d+/ }).count()).toBeLessThan(250);
+  expect(await getCard(page, /^Part \d+/).count()).toBeLessThan(250);
 });

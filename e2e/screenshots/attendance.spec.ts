@@ -1,14 +1,20 @@
-import { captureScreen, createPdf, expect, test, type JobScene } from '../support';
-import { openTab } from '../support/accounts';
-import { getVisibleText } from '../support/jobs';
 import {
-  acknowledgeDuvri,
-  advanceClockTo,
+  captureAt,
+  captureScreen,
+  captureWhenVisible,
+  createPdf,
+  expect,
   getButton,
+  getCard,
+  getVisibleText,
   LONG_BUILDING_NAME,
-  openJob,
+  openTab,
   stallRequests,
-} from '../support/site';
+  test,
+  waitUntilCached,
+} from '../support';
+import { acknowledgeDuvri, advanceClockTo, openJob, recordVisit } from '../support/site';
+import { createSilentScene } from '../support/work';
 
 const MINUTES_BY_DAY = { 2: 146, 3: 410, 4: 95, 5: 300, 8: 465, 9: 220, 10: 380, 11: 130, 12: 255, 15: 340 };
 
@@ -16,12 +22,6 @@ test('a month of visits', async ({ arrange, browser, clock, openPhone }) => {
   const now = await clock.getNow();
   const advanceToDay = (day: number, hour = 7) =>
     advanceClockTo(clock, Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, day, hour, 15));
-
-  async function recordVisit(scene: JobScene, minutes: number) {
-    await arrange.scanQrCode(scene);
-    await clock.advance(minutes * 60);
-    await arrange.scanQrCode(scene);
-  }
 
   await advanceToDay(1);
   const scene = await arrange.createAcceptedJob();
@@ -31,7 +31,7 @@ test('a month of visits', async ({ arrange, browser, clock, openPhone }) => {
   const cancelledScene = await arrange.createAcceptedJob({ admin, supplier, building, job: { workType: 'Heating' } });
   for (const [day, minutes] of Object.entries(MINUTES_BY_DAY)) {
     await advanceToDay(Number(day));
-    await recordVisit(scene, minutes);
+    await recordVisit(arrange, clock, scene, minutes);
   }
   await advanceToDay(16, 13);
   await arrange.scanQrCode(scene);
@@ -47,8 +47,7 @@ test('a month of visits', async ({ arrange, browser, clock, openPhone }) => {
   await openTab(page, 'Attendance');
   await expect(page.getByText('Monthly total')).toBeVisible();
   await captureScreen(page, 'attendance');
-  await page.getByText('Auto-closed after 14 h').evaluate((element) => element.scrollIntoView({ block: 'end' }));
-  await captureScreen(page, 'attendance-flags');
+  await captureAt(page.getByText('Auto-closed after 14 h'), 'attendance-flags', 'end');
 
   const { page: adminPage } = await openPhone(admin);
   await openJob(adminPage);
@@ -57,10 +56,20 @@ test('a month of visits', async ({ arrange, browser, clock, openPhone }) => {
   await getButton(adminPage, /^Visits/).click();
   await expect(adminPage.getByText('Auto-closed after 14 h')).toBeVisible();
   await captureScreen(adminPage, 'visits');
-  await adminPage
-    .getByText('Auto-closed after 14 h')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(adminPage, 'visits-flags');
+  await captureAt(adminPage.getByText('Auto-closed after 14 h'), 'visits-flags');
+});
+
+test('an open visit that reaches 14 hours offline', async ({ arrange, clock, openPhone }) => {
+  const scene = await createSilentScene(arrange);
+  await arrange.scanQrCode(scene);
+  const phone = await openPhone(scene.supplier);
+  const { page } = phone;
+  await waitUntilCached(page, `["visits","${scene.job.id}"]`);
+  await phone.goOffline();
+  await clock.advance(15 * 3600);
+  await captureWhenVisible(page, 'Visit auto-closed at', 'visit-banner-auto-closed');
+  await getCard(page, 'Visit auto-closed at').click();
+  await captureWhenVisible(page, 'With no check-out', 'visit-job-auto-closed');
 });
 
 test('no visits', async ({ arrange, openPhone }) => {

@@ -1,15 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
-import { captureScreen, chooseFiles, createPdf, expect, test } from '../support';
 import {
-  acknowledgeDuvri,
+  captureScreen,
+  chooseFiles,
+  createPdf,
+  expect,
   getButton,
+  getCard,
   LONG_BUILDING_NAME,
-  openBuildingSection,
-  openJob,
-  shareFile,
   stallRequests,
-} from '../support/site';
+  test,
+} from '../support';
+import { acknowledgeDuvri, openBuildingSection, openJob, shareFile } from '../support/site';
 
 const A4_VIEWPORT = { width: 794, height: 1123 };
 
@@ -88,10 +90,10 @@ test('DUVRI history', async ({ arrange, browser, clock, openPhone }) => {
 
   const { page } = await openPhone(admin);
   await openBuildingSection(page, 'DUVRI');
-  await expect(getButton(page, 'DUVRI Aurora.pdf')).toBeVisible();
+  await expect(getCard(page, 'DUVRI Aurora.pdf')).toBeVisible();
   await captureScreen(page, 'duvri-versions');
   await page.getByRole('radio', { name: 'Read by' }).click();
-  await expect(getButton(page, 'Marco Ferri')).toBeVisible();
+  await expect(getCard(page, 'Marco Ferri')).toBeVisible();
   await captureScreen(page, 'duvri-acknowledgements');
 });
 

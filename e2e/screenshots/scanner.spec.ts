@@ -1,13 +1,15 @@
-import { captureScreen, createPdf, expect, test } from '../support';
 import {
+  captureScreen,
+  createPdf,
+  expect,
   getButton,
-  getCodeText,
   getHeading,
   LONG_BUILDING_NAME,
-  openJob,
-  openScanner,
   stallRequests,
-} from '../support/site';
+  test,
+} from '../support';
+import { getCodeText, openJob, openScanner } from '../support/site';
+import { createSilentScene } from '../support/work';
 
 test('scanner from refusals to check-out', async ({ arrange, browser, camera, clock, openPhone }) => {
   const { admin, supplier, building } = await arrange.createAcceptedJob();
@@ -88,7 +90,7 @@ test('scanner closing the visit of another job', async ({ arrange, camera, clock
 });
 
 test('scanner with a poor connection', async ({ arrange, camera, openPhone }) => {
-  const { admin, supplier, building, job } = await arrange.createAcceptedJob();
+  const { admin, supplier, building, job } = await createSilentScene(arrange);
   const phone = await openPhone(supplier);
   const { page } = phone;
   await openJob(page);
@@ -122,7 +124,7 @@ test('scanner without camera permission', async ({ arrange, openPhone }) => {
 });
 
 test('scanner with a busy camera and then a cancelled job', async ({ arrange, openPhone }) => {
-  const { admin, supplier, job } = await arrange.createAcceptedJob();
+  const { admin, supplier, job } = await createSilentScene(arrange);
   const { page } = await openPhone(supplier);
   await page.evaluate(() => {
     // The permission request, `{ video: true }`, succeeds. The preview's request fails.

@@ -1,6 +1,16 @@
-import { captureScreen, expect, test } from '../support';
-import { getJobCard, getVisibleText } from '../support/jobs';
-import { stallRequests } from '../support/site';
+import {
+  captureScreen,
+  captureWhenVisible,
+  expect,
+  getButton,
+  getCard,
+  getVisibleText,
+  stallRequests,
+  test,
+  WITHOUT_NOTIFICATIONS,
+} from '../support';
+import { getJobCard } from '../support/jobs';
+import { recordVisit } from '../support/site';
 import {
   addReportLines,
   openStatement,
@@ -9,17 +19,12 @@ import {
   SAMPLE_MATERIAL,
   submitStatement,
 } from '../support/statements';
-import { addLine, getButton } from '../support/work';
+import { addLine } from '../support/work';
 
 const LONG_NAME =
   'Impresa Termoidraulica Fratelli Castelnuovo-Tedeschi di Gianfrancesco e Pierdomenico Castelnuovo-Tedeschi & C. S.n.c.';
 const NOTES = 'Replaced the split section and tested it under pressure.';
 const COMMENT = 'We agreed €35 an hour, and the call-out is in the yearly contract.';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function captureBottom(page, name) {
   await getVisibleText(page, 'not a tax invoice').scrollIntoViewIfNeeded();
@@ -28,16 +33,14 @@ async function captureBottom(page, name) {
 
 /** Notifications are off, because their banner would cover the header. */
 async function createJob(arrange, profile = {}) {
-  const admin = await arrange.createAdmin({ notificationsEnabled: false, ...profile });
-  const supplier = await arrange.createSupplier(admin, { notificationsEnabled: false, ...profile });
+  const admin = await arrange.createAdmin({ ...WITHOUT_NOTIFICATIONS, ...profile });
+  const supplier = await arrange.createSupplier(admin, { ...WITHOUT_NOTIFICATIONS, ...profile });
   return arrange.createAcceptedJob({ admin, supplier });
 }
 
 async function createWorkedJob(arrange, clock) {
   const scene = await createJob(arrange);
-  await arrange.scanQrCode(scene);
-  await clock.advance(146 * 60);
-  await arrange.scanQrCode(scene);
+  await recordVisit(arrange, clock, scene, 146);
   await addReportLines(scene, [SAMPLE_LABOUR, SAMPLE_MATERIAL]);
   return scene;
 }
@@ -66,7 +69,7 @@ test('supplier: writing and submitting', async ({ arrange, clock, openPhone }) =
   await getButton(page, 'Add line').click();
   await captureWhenVisible(page, 'The total cannot be negative', 'statement-form-negative');
 
-  await page.getByRole('button', { name: 'Edit Agreed discount' }).click();
+  await getCard(page, 'Edit Agreed discount').click();
   await page.getByLabel('Amount').fill('7,50');
   await captureScreen(page, 'statement-extra-line-edit');
   await getButton(page, 'Save line').click();
@@ -96,6 +99,15 @@ test('supplier: blocked, empty and no longer active', async ({ arrange, openPhon
 
   await scene.admin.api.post(`/jobs/${scene.job.id}/cancel`);
   await captureWhenVisible(page, 'This job is not active', 'statement-form-cancelled');
+});
+
+test('supplier: time on site without hours', async ({ arrange, clock, openPhone }) => {
+  const scene = await createJob(arrange);
+  await recordVisit(arrange, clock, scene, 146);
+  await addReportLines(scene, [SAMPLE_MATERIAL]);
+  const { page } = await openPhone(scene.supplier);
+  await openStatement(page);
+  await captureWhenVisible(page, 'Your time on site is not billed', 'statement-form-unbilled');
 });
 
 test('supplier: pending items and a stale report', async ({ arrange, clock, openPhone }) => {

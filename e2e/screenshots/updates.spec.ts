@@ -1,16 +1,20 @@
-import { captureScreen, chooseFiles, createPdf, createPhoto, expect, test } from '../support';
-import { fillFields } from '../support/accounts';
-import { getVisibleText } from '../support/jobs';
-import { LONG_BUILDING_NAME, stallRequests } from '../support/site';
 import {
   addPhotos,
-  createSilentScene,
-  createUpdate,
+  captureScreen,
+  captureWhenVisible,
+  chooseFiles,
+  createPdf,
+  createPhoto,
+  expect,
+  fillFields,
   getButton,
   getPhotos,
-  openSection,
-  postUpdate,
-} from '../support/work';
+  getVisibleText,
+  LONG_BUILDING_NAME,
+  stallRequests,
+  test,
+} from '../support';
+import { createSilentScene, createUpdate, openSection, postUpdate } from '../support/work';
 
 const createPhotos = (browser, count) =>
   Promise.all(Array.from({ length: count }, (_, index) => createPhoto(browser, index)));
@@ -67,6 +71,19 @@ test('composer', async ({ arrange, openPhone, browser }) => {
   await scene.admin.api.post(`/jobs/${scene.job.id}/cancel`);
   await page.getByText('This job is no longer active').scrollIntoViewIfNeeded();
   await captureScreen(page, 'updates-composer-locked');
+});
+
+test('composer on a full phone', async ({ arrange, openPhone }) => {
+  const { page } = await openPhone((await createSilentScene(arrange)).supplier);
+  await openSection(page, 'Updates');
+  await getButton(page, 'New update').click();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await fillFields(page, { 'Note (optional)': 'The valve is seized.' });
+  await captureWhenVisible(page, 'Draft not saved', 'updates-composer-not-saved');
 });
 
 test('pending, uploading, retrying and failed', async ({ arrange, openPhone, browser }) => {

@@ -1,8 +1,17 @@
-import { captureScreen, expect, test } from '../support';
-import { fillFields } from '../support/accounts';
-import { getVisibleText, submitSampleStatement } from '../support/jobs';
-import { stallRequests } from '../support/site';
-import { addLine, createLine, createSilentScene, getButton, openSection } from '../support/work';
+import {
+  captureScreen,
+  captureWhenVisible,
+  expect,
+  fillFields,
+  getButton,
+  getCard,
+  getVisibleText,
+  stallRequests,
+  test,
+} from '../support';
+import { recordVisit } from '../support/site';
+import { addReportLines, SAMPLE_LABOUR, SAMPLE_MATERIAL, submitStatement } from '../support/statements';
+import { addLine, COPPER_ELBOWS, createLine, createSilentScene, fillReport, openSection } from '../support/work';
 
 const LONG_DESCRIPTION =
   'Gruppo di pressurizzazione a due pompe centrifughe multistadio con inverter, collettori inox e quadro elettrico trifase';
@@ -20,10 +29,8 @@ test('report', async ({ arrange, openPhone, clock }) => {
   await captureScreen(page, 'report-empty');
 
   await createSampleLines(scene);
-  await arrange.scanQrCode(scene);
-  await clock.advance(146 * 60);
-  await arrange.scanQrCode(scene);
-  await page.getByRole('button', { name: 'Add as' }).waitFor();
+  await recordVisit(arrange, clock, scene, 146);
+  await getCard(page, 'Add as').waitFor();
   await captureScreen(page, 'report-supplier');
 
   const { page: adminPage } = await openPhone(scene.admin);
@@ -60,7 +67,7 @@ test('line forms', async ({ arrange, openPhone }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Discard').click();
 
-  await page.getByRole('button', { name: 'Copper elbow' }).click();
+  await getCard(page, 'Copper elbow').click();
   await captureScreen(page, 'report-material-edit');
   await getButton(page, 'Delete line').click();
   await captureScreen(page, 'report-delete');
@@ -72,7 +79,7 @@ test('pending and failed lines', async ({ arrange, openPhone }) => {
   const phone = await openPhone(scene.supplier);
   const { page } = phone;
   await openSection(page, 'Work report');
-  await page.getByRole('button', { name: 'Copper elbow' }).click();
+  await getCard(page, 'Copper elbow').click();
   await phone.goOffline();
   await getButton(page, 'Delete line').click();
   await getButton(page, 'Yes, delete').click();
@@ -87,9 +94,48 @@ test('pending and failed lines', async ({ arrange, openPhone }) => {
   await captureScreen(page, 'report-failed');
 });
 
+test('a full report', async ({ arrange, openPhone }) => {
+  const scene = await createSilentScene(arrange);
+  await fillReport(scene);
+  const { page } = await openPhone(scene.supplier);
+  await openSection(page, 'Work report');
+  await captureWhenVisible(page, 'at most 500 lines', 'report-full');
+});
+
+test('a report that has not loaded, with an unsent line', async ({ arrange, openPhone }) => {
+  const { supplier } = await createSilentScene(arrange);
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.route(/\/report(-lines\/.*)?$/, (route) => route.abort());
+  await phone.signIn(supplier.email);
+  await openSection(page, 'Work report');
+  await addLine(page, 'material', COPPER_ELBOWS);
+  await expect(page.getByText('Added to the work report')).toBeHidden();
+  await captureWhenVisible(page, 'Only unsent entries are shown', 'report-unsent-only');
+});
+
+test('a line that is deleted on another phone, and a job that is cancelled, while the form is open', async ({
+  arrange,
+  openPhone,
+}) => {
+  const scene = await createSilentScene(arrange);
+  const line = await createLine(scene, SAMPLE_MATERIAL);
+  const { page } = await openPhone(scene.supplier);
+  await openSection(page, 'Work report');
+  await getCard(page, 'Copper elbow').click();
+  await scene.supplier.api.delete(`/jobs/${scene.job.id}/report-lines/${line.id}`);
+  await captureWhenVisible(page, 'This line was deleted', 'report-line-deleted');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add hours').click();
+  await scene.admin.api.post(`/jobs/${scene.job.id}/cancel`);
+  await captureWhenVisible(page, 'This job is no longer active', 'report-line-locked');
+});
+
 test('loading, error and locked', async ({ arrange, openPhone }) => {
   const scene = await createSilentScene(arrange);
-  await submitSampleStatement(scene);
+  await addReportLines(scene, [SAMPLE_LABOUR, SAMPLE_MATERIAL]);
+  await submitStatement(scene);
   const { page } = await openPhone(scene.admin);
   const failRequests = await stallRequests(page, '**/report');
   await openSection(page, 'Work report');

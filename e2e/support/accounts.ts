@@ -2,9 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { getButton, openTab } from './controls';
 
-export { fillFields, openTab } from './controls';
-export { LONG_COMPANY_NAME } from './longNames';
-
 export async function signOut(page: Page): Promise<void> {
   await openTab(page, 'Profile');
   await getButton(page, 'Sign out').click();

@@ -1,34 +1,13 @@
-import { once } from 'node:events';
-
 import { expect, type Download, type Locator, type Page } from '@playwright/test';
 
 import type { Building } from '../../src/types/api';
-import { openTab } from './accounts';
-import type { JobScene } from './arrange';
+import type { Arranger, JobScene } from './arrange';
+import { getButton, getCard, getHeading, openTab } from './controls';
 import type { TestClock } from './fixtures';
 import { getJobCard } from './jobs';
 
-export const LONG_BUILDING_NAME =
-  'Supercondominio Residenza dei Giardini di Porta Nuova e delle Antiche Mura Spagnole, scale A, B, C ed autorimessa comune';
-
-/** Stalls the requests that match `url`, and returns a function that fails them, and any later ones, with 504. */
-export async function stallRequests(page: Page, url: string): Promise<() => void> {
-  const controller = new AbortController();
-  const aborted = once(controller.signal, 'abort');
-  await page.route(url, (route) => aborted.then(() => route.fulfill({ status: 504 })));
-  return () => controller.abort();
-}
-
 export function getCodeText(building: Building): string {
   return `b1:${building.qrToken}`;
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name });
-}
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 /** Opens the job at `buildingName` from the Jobs tab. */
@@ -47,7 +26,7 @@ export async function openBuildingSection(
   buildingName = 'Condominio Aurora',
 ): Promise<void> {
   await openTab(page, 'Buildings');
-  await getButton(page, buildingName).filter({ hasText: 'DUVRI' }).click();
+  await getCard(page, buildingName).filter({ hasText: 'DUVRI' }).click();
   await getButton(page, new RegExp(`^${section}`)).click();
   await expect(getHeading(page, section)).toBeVisible();
 }
@@ -60,6 +39,18 @@ export async function shareFile(control: Locator): Promise<Download> {
 
 export async function acknowledgeDuvri({ supplier, job }: JobScene, duvriVersionId: string): Promise<void> {
   await supplier.api.post(`/jobs/${job.id}/duvri-acknowledgements`, { duvriVersionId });
+}
+
+/** Checks in, moves the clock by `minutes`, and checks out. */
+export async function recordVisit(
+  arrange: Arranger,
+  clock: TestClock,
+  scene: JobScene,
+  minutes: number,
+): Promise<void> {
+  await arrange.scanQrCode(scene);
+  await clock.advance(minutes * 60);
+  await arrange.scanQrCode(scene);
 }
 
 export async function advanceClockTo(clock: TestClock, time: Date | number): Promise<void> {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Report, ReportLineInput, Statement, StatementInput } from '../../src/types/api';
 import type { JobScene } from './arrange';
+import { getCard } from './controls';
 import { getJobCard } from './jobs';
 import { createLine } from './work';
 
@@ -38,5 +39,5 @@ export function returnStatement({ admin, job }: JobScene, revision: number, comm
 /** Goes from a Jobs tab to the statement or its form. */
 export async function openStatement(page: Page, buildingName?: string): Promise<void> {
   await getJobCard(page, buildingName).click();
-  await page.getByRole('button', { name: /^Final statement/ }).click();
+  await getCard(page, /^Final statement/).click();
 }

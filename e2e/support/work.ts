@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { BuildingInput, ReportLine, ReportLineInput, Update, UpdateInput } from '../../src/types/api';
-import { fillFields } from './accounts';
-import type { Arranger, JobScene } from './arrange';
+import { WITHOUT_NOTIFICATIONS, type Arranger, type JobScene } from './arrange';
+import { addPhotos, fillFields, getButton, getCard, getHeading, getPhotos } from './controls';
 import { getJobCard } from './jobs';
-import { chooseFiles, type SampleFile } from './sampleFiles';
+import type { SampleFile } from './sampleFiles';
 
 export const COPPER_ELBOWS = { Description: 'Copper elbow 22 mm', Quantity: '3', 'Unit price': '12.50' };
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** The thumbnails on the screen in front. */
-export function getPhotos(page: Page): Locator {
-  return page.getByRole('button', { name: /^Photo \d+ of/ });
-}
 
 /** Waits until `count` thumbnails show a decoded picture. */
 export async function expectLoadedPhotos(page: Page, count: number): Promise<void> {
@@ -31,22 +22,15 @@ export async function expectLoadedPhotos(page: Page, count: number): Promise<voi
 /** Goes from the Jobs tab to a section of the job at `buildingName`. */
 export async function openSection(page: Page, title: 'Updates' | 'Work report', buildingName?: string): Promise<void> {
   await getJobCard(page, buildingName).click();
-  await page.getByRole('button', { name: title }).click();
-  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+  await getCard(page, title).click();
+  await expect(getHeading(page, title)).toBeVisible();
 }
 
 /** Goes from a section of a job back to the Jobs tab. */
 export async function leaveSection(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
-  await page.getByRole('button', { name: 'Work report' }).waitFor();
+  await getCard(page, 'Work report').waitFor();
   await getButton(page, 'Back').click();
-}
-
-/** Adds `photos` from the gallery to the open composer. */
-export async function addPhotos(page: Page, photos: SampleFile[]): Promise<void> {
-  await getButton(page, 'Add photos').click();
-  await chooseFiles(page.getByRole('button', { name: 'Choose from gallery' }), photos);
-  await expect(getPhotos(page)).toHaveCount(photos.length);
 }
 
 /** Posts from the Updates screen. */
@@ -78,6 +62,13 @@ export function createLine({ supplier, job }: JobScene, fields: Partial<ReportLi
   return supplier.api.put(`/jobs/${job.id}/report-lines/${randomUUID()}`, line);
 }
 
+/** Adds the 500 lines that a report can hold, at €1.00 each. */
+export async function fillReport(scene: JobScene): Promise<void> {
+  for (let number = 1; number <= 500; number += 1) {
+    await createLine(scene, { description: `Part ${number}`, quantity: 1, unitPriceCents: 100 });
+  }
+}
+
 /** Returns the updates that the server holds, newest first. */
 export async function listUpdates({ admin, job }: JobScene): Promise<Update[]> {
   return (await admin.api.get<{ items: Update[] }>(`/jobs/${job.id}/updates`)).items;
@@ -85,7 +76,7 @@ export async function listUpdates({ admin, job }: JobScene): Promise<Update[]> {
 
 /** An accepted job whose users get no notifications, which would cover the header of a screenshot. */
 export async function createSilentScene(arrange: Arranger, fields: Partial<BuildingInput> = {}): Promise<JobScene> {
-  const admin = await arrange.createAdmin({ notificationsEnabled: false });
-  const supplier = await arrange.createSupplier(admin, { notificationsEnabled: false });
+  const admin = await arrange.createAdmin(WITHOUT_NOTIFICATIONS);
+  const supplier = await arrange.createSupplier(admin, WITHOUT_NOTIFICATIONS);
   return arrange.createAcceptedJob({ admin, supplier, building: await arrange.createBuilding(admin, fields) });
 }

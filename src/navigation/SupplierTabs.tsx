@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { DuvriPrefetcher } from '../components/duvri/DuvriPrefetcher';
 import { OfflineBanner } from '../components/shell/OfflineBanner';
 import { ScreenBannerContext } from '../components/ui';
 import { OnSiteBanner } from '../components/visit/OnSiteBanner';
@@ -24,7 +23,6 @@ export function SupplierTabs(): ReactElement {
         <Tab.Screen name="Attendance" component={AttendanceScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
-      <DuvriPrefetcher />
     </ScreenBannerContext>
   );
 }

@@ -9,7 +9,7 @@ interface StatementDraftState {
 }
 
 export const useStatementDraftStore = createUserStore<StatementDraftState>(
-  { name: 'statementDrafts', version: 1 },
+  { name: 'statement-drafts', version: 1 },
   () => ({ draftsByJobId: {} }),
 );
 

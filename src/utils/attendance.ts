@@ -1,9 +1,8 @@
 import { eachDayOfInterval, endOfMonth, parseISO } from 'date-fns';
+import { secondsInHour } from 'date-fns/constants';
 
 import type { Attendance, Visit } from '../types/api';
 import { formatIsoDay } from './dates';
-
-const SECONDS_PER_HOUR = 3600;
 
 export interface CalendarDay {
   /** YYYY-MM-DD. */
@@ -35,6 +34,6 @@ export function buildCalendarDays({ month, items, days }: Attendance): CalendarD
 
 /** Returns the top of the chart's axis: the longest day rounded up to an even number of hours, at least 2. */
 export function getAxisSeconds(days: CalendarDay[]): number {
-  const stepSeconds = 2 * SECONDS_PER_HOUR;
+  const stepSeconds = 2 * secondsInHour;
   return Math.max(1, ...days.map((day) => Math.ceil(day.totalSeconds / stepSeconds))) * stepSeconds;
 }

@@ -1,10 +1,12 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import type { LineValues } from '../stores/queue/types';
 import type { Visit } from '../types/api';
 
 export const HOURS_STEP = 0.25;
 export const MAX_HOURS = 24;
 
-const SECONDS_PER_STEP = HOURS_STEP * 3600;
+const SECONDS_PER_STEP = HOURS_STEP * secondsInHour;
 const ROME_DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/Rome',
   year: 'numeric',
@@ -12,7 +14,7 @@ const ROME_DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: '2-digit',
 });
 
-export interface VisitOffer {
+interface VisitOffer {
   visit: Visit;
   date: string;
   hours: number;

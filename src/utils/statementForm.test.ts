@@ -51,7 +51,7 @@ test.each([
   [-13750, undefined],
   [-13751, 'The total cannot be negative. Reduce the discount.'],
   [1_000_000_000_00 - 13750, undefined],
-  [1_000_000_000_00 - 13749, 'The total can be at most €1,000,000,000.'],
+  [1_000_000_000_00 - 13749, 'The total can be at most €1 billion.'],
 ])('with an extra line of %d cents, the error of the total is %s', (amountCents, expectedError) => {
   expect(evaluate({ extraLines: [{ description: 'Extra', amountCents }] }).errors.total).toBe(expectedError);
 });

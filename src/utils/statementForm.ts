@@ -18,7 +18,7 @@ const LABOUR_RATE_RULE = createMoneyRule({
 const EXTRA_AMOUNT_RULE = createMoneyRule({
   isInRange: (cents) => Math.abs(cents) <= MAX_AMOUNT_CENTS,
   requiredMessage: 'Enter the amount.',
-  rangeMessage: 'An amount can be at most €1,000,000,000.',
+  rangeMessage: 'An amount can be at most €1 billion.',
 });
 
 export interface StatementValues {
@@ -28,7 +28,7 @@ export interface StatementValues {
   notes: string;
 }
 
-export interface StatementAmounts {
+interface StatementAmounts {
   labourRateCents: number;
   labourCents: number;
   totalCents: number;
@@ -49,7 +49,7 @@ export function getDefaultValues(defaults: StatementDefaults | undefined, locale
   };
 }
 
-export function sumExtraLines(extraLines: ExtraLine[]): number {
+function sumExtraLines(extraLines: ExtraLine[]): number {
   return sumValues(extraLines.map((line) => line.amountCents));
 }
 
@@ -66,7 +66,7 @@ function getTotalError(totalCents: number): string | undefined {
   if (totalCents < 0) {
     return 'The total cannot be negative. Reduce the discount.';
   }
-  return totalCents > MAX_AMOUNT_CENTS ? 'The total can be at most €1,000,000,000.' : undefined;
+  return totalCents > MAX_AMOUNT_CENTS ? 'The total can be at most €1 billion.' : undefined;
 }
 
 /** Validates `values` and computes the total. A report without hours needs no rate. */

@@ -10,7 +10,7 @@ export interface NumberRule {
   precisionMessage: string;
 }
 
-export type ParsedNumber = { scaledValue: number; error?: undefined } | { scaledValue?: undefined; error: string };
+type ParsedNumber = { scaledValue: number; error?: undefined } | { scaledValue?: undefined; error: string };
 
 interface Digits {
   whole: string;

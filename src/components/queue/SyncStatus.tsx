@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useQueueActions } from '../../hooks/queue/useQueueActions';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SyncState } from '../../stores/queue/queueItems';
 import { spacing } from '../../theme';
@@ -29,7 +30,7 @@ function describeProgress({ status, isDeletion }: SyncState, isOnline: boolean):
 export function SyncStatus({ sync, recoveryAction }: SyncStatusProps): ReactElement {
   const isOnline = useIsOnline();
   const { retry, discard } = useQueueActions();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmation = useConfirmation(() => discard(sync.targetId));
   const isFailed = sync.status === 'failed';
   const errorMessage = isFailed || isOnline ? sync.message : null;
 
@@ -61,7 +62,7 @@ export function SyncStatus({ sync, recoveryAction }: SyncStatusProps): ReactElem
                 label="Discard"
                 variant="dangerOutline"
                 size="small"
-                onPress={() => setIsConfirming(true)}
+                onPress={confirmation.requestConfirmation}
                 style={styles.button}
               />
             )}
@@ -70,7 +71,7 @@ export function SyncStatus({ sync, recoveryAction }: SyncStatusProps): ReactElem
       )}
       {isFailed && (
         <DeletionSheet
-          visible={isConfirming}
+          {...confirmation.sheetProps}
           title={sync.isDeletion ? 'Discard this deletion?' : 'Discard what was not sent?'}
           message={
             sync.isDeletion
@@ -78,8 +79,6 @@ export function SyncStatus({ sync, recoveryAction }: SyncStatusProps): ReactElem
               : 'It is only on this phone, so it cannot be recovered afterwards.'
           }
           confirmLabel="Yes, discard"
-          onClose={() => setIsConfirming(false)}
-          onConfirmed={() => discard(sync.targetId)}
         />
       )}
     </View>

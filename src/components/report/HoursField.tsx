@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -6,10 +7,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, maxFontScale, opacity, radius, spacing, tones, typography } from '../../theme';
 import { formatDuration } from '../../utils/dates';
-import { clampHours, HOURS_STEP, MAX_HOURS } from '../../utils/labour';
+import { HOURS_STEP, MAX_HOURS } from '../../utils/labour';
 import { formatNumberInput } from '../../utils/typedNumbers';
 import { AppText, Chip, ChipRow, FieldError, Icon, SectionHeader, Touchable, type IconName } from '../ui';
-import { parseHours } from './lineForm';
+import { parseHours, stepHours } from './lineForm';
 
 const PRESET_HOURS = [1, 2, 4, 8];
 const STEP_BUTTON_SIZE = 64;
@@ -44,7 +45,7 @@ export function HoursField(): ReactElement {
 
   function setHours(newHours: number): void {
     haptics.play('selection');
-    void helpers.setValue(formatNumberInput(clampHours(newHours), locale));
+    void helpers.setValue(formatNumberInput(newHours, locale));
   }
 
   return (
@@ -55,7 +56,7 @@ export function HoursField(): ReactElement {
           icon="remove"
           label="15 minutes less"
           disabled={hours === HOURS_STEP}
-          onPress={() => setHours((hours ?? 0) - HOURS_STEP)}
+          onPress={() => setHours(stepHours(field.value, locale, 'down'))}
         />
         <View style={styles.value}>
           <TextInput
@@ -70,14 +71,14 @@ export function HoursField(): ReactElement {
             style={styles.input}
           />
           <AppText variant="secondary" align="center" aria-live="polite" tabular>
-            {hours === null ? 'hours' : formatDuration(hours * 3600)}
+            {hours === null ? 'hours' : formatDuration(hours * secondsInHour)}
           </AppText>
         </View>
         <StepButton
           icon="add"
           label="15 minutes more"
           disabled={hours === MAX_HOURS}
-          onPress={() => setHours((hours ?? 0) + HOURS_STEP)}
+          onPress={() => setHours(stepHours(field.value, locale, 'up'))}
         />
       </View>
       <FieldError message={error} />

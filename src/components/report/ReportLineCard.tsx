@@ -3,28 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportEntry } from '../../hooks/report/reportEntries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { isPendingDeletion } from '../../stores/queue/queueItems';
 import { spacing } from '../../theme';
-import { formatDay } from '../../utils/dates';
-import type { Formatters } from '../../utils/numbers';
 import { SyncStatus } from '../queue/SyncStatus';
 import { AppText, Card, Icon } from '../ui';
-
-interface LineText {
-  title: string;
-  detail: string | null;
-  amount: string;
-}
-
-function describeLine(line: ReportEntry, { formatHours, formatMoney, formatNumber }: Formatters): LineText {
-  if (line.kind === 'labour') {
-    return { title: formatDay(line.date), detail: line.description, amount: formatHours(line.hours ?? 0) };
-  }
-  return {
-    title: line.description ?? '',
-    detail: `${formatNumber(line.quantity ?? 0)} ${line.unit} × ${formatMoney(line.unitPriceCents ?? 0)}`,
-    amount: formatMoney(line.totalCents ?? 0),
-  };
-}
+import { describeLine } from './lineText';
 
 interface ReportLineCardProps {
   entry: ReportEntry;
@@ -35,7 +18,7 @@ interface ReportLineCardProps {
 export const ReportLineCard = memo(function ReportLineCard({ entry, onEdit }: ReportLineCardProps): ReactElement {
   const { title, detail, amount } = describeLine(entry, useFormatters());
   const { sync } = entry;
-  const isBeingDeleted = sync?.isDeletion === true && sync.status === 'pending';
+  const isBeingDeleted = isPendingDeletion(sync);
   const textProps = isBeingDeleted && ({ color: 'secondary', style: styles.deleted } as const);
   const isEditable = onEdit !== undefined && !isBeingDeleted;
 

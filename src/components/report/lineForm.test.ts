@@ -1,6 +1,6 @@
 import workedValues from '../../../fixtures/worked-values.json';
 import { formatCentsInput, formatNumberInput } from '../../utils/typedNumbers';
-import { convertToLine, createLineSchema, getInitialValues, getMaterialCents } from './lineForm';
+import { convertToLine, createLineSchema, getInitialValues, getMaterialCents, stepHours } from './lineForm';
 
 const MATERIAL = { ...getInitialValues(undefined, 'en-GB'), description: 'Copper pipe', unitPrice: '12.50' };
 
@@ -59,4 +59,15 @@ test('at 00:30 on 1 July in Rome, labour may be dated 1 July but not 2 July', ()
   expect(getInitialValues(undefined, 'en-GB').date).toBe('2027-07-01');
   expect(validateLabour({ date: '2027-07-01' }).date).toBe('2027-07-01');
   expect(() => validateLabour({ date: '2027-07-02' })).toThrow('The date cannot be after today.');
+});
+
+test.each([
+  ['2,5', 'up', 2.75],
+  ['2,5', 'down', 2.25],
+  ['2,30', 'up', 2.5],
+  ['2,30', 'down', 2.25],
+  ['30', 'down', 24],
+  ['', 'up', 0.25],
+])('hours "%s" step %s to %d', (text, direction, expectedHours) => {
+  expect(stepHours(text, 'it-IT', direction)).toBe(expectedHours);
 });

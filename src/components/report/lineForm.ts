@@ -2,7 +2,7 @@ import * as Yup from 'yup';
 
 import type { LineValues } from '../../stores/queue/types';
 import type { LineKind } from '../../types/api';
-import { buildLabourLine, getRomeDay, HOURS_STEP, MAX_HOURS } from '../../utils/labour';
+import { buildLabourLine, clampHours, getRomeDay, HOURS_STEP, MAX_HOURS } from '../../utils/labour';
 import { MAX_AMOUNT_CENTS, multiplyCents } from '../../utils/money';
 import {
   createMoneyRule,
@@ -66,6 +66,12 @@ function parseValue(text: string, locale: string, rule: NumberRule): number | nu
 /** Returns null unless `text` is valid hours. */
 export function parseHours(text: string, locale: string): number | null {
   return parseValue(text, locale, createHoursRule(locale));
+}
+
+/** Returns the next quarter hour after or before `text`, which need not be one itself: "2.3" gives 2.5 or 2.25. */
+export function stepHours(text: string, locale: string, direction: 'up' | 'down'): number {
+  const stepCount = (parseValue(text, locale, { ...createHoursRule(locale), isInRange: () => true }) ?? 0) / HOURS_STEP;
+  return clampHours((direction === 'up' ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1) * HOURS_STEP);
 }
 
 /** Returns the line total, or null while the quantity or the price is invalid. */

@@ -6,6 +6,7 @@ import type { Statement } from '../../types/api';
 import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { Card, Divider, KeyValueRow, SectionHeader, Tag, TagRow } from '../ui';
+import { ExtraLineRow } from './ExtraLineRow';
 import { HoursMismatchNotice } from './HoursMismatchNotice';
 import { MaterialRows } from './MaterialRows';
 
@@ -57,13 +58,8 @@ export function BreakdownCard({ statement }: StatementProps): ReactElement {
         <>
           <Divider />
           <SectionHeader title="Extra lines" />
-          {extraLines.map(({ description, amountCents }, index) => (
-            <KeyValueRow
-              key={index}
-              label={description}
-              value={formatMoney(amountCents)}
-              valueColor={amountCents < 0 ? 'success' : undefined}
-            />
+          {extraLines.map((line, index) => (
+            <ExtraLineRow key={index} line={line} />
           ))}
         </>
       )}

@@ -5,7 +5,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import type { ExtraLine } from '../../types/api';
 import { MAX_EXTRA_LINE_COUNT } from '../../utils/statementForm';
-import { AppText, Button, Icon, KeyValueRow, RowGroup, SectionHeader, Touchable } from '../ui';
+import { AppText, Button, Icon, RowGroup, SectionHeader, Touchable } from '../ui';
+import { ExtraLineRow } from './ExtraLineRow';
 import { ExtraLineSheet } from './ExtraLineSheet';
 
 interface ExtraLinesFieldProps {
@@ -43,11 +44,7 @@ export function ExtraLinesField({ lines, onChange }: ExtraLinesFieldProps): Reac
               style={styles.row}
             >
               <View style={styles.line}>
-                <KeyValueRow
-                  label={line.description}
-                  value={formatMoney(line.amountCents)}
-                  valueColor={line.amountCents < 0 ? 'success' : undefined}
-                />
+                <ExtraLineRow line={line} />
               </View>
               <Icon name="chevron-forward" size={16} color="secondary" />
             </Touchable>

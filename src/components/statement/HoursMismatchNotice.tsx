@@ -1,11 +1,10 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Statement } from '../../types/api';
 import { formatDuration } from '../../utils/dates';
 import { Notice, type ButtonAction } from '../ui';
-
-const SECONDS_PER_HOUR = 3600;
 
 interface HoursMismatchNoticeProps {
   statement: Statement;
@@ -19,7 +18,7 @@ export function HoursMismatchNotice({ statement, action }: HoursMismatchNoticePr
   if (!hoursDiffer) {
     return null;
   }
-  const differenceSeconds = Math.abs(labourHours * SECONDS_PER_HOUR - scannedSeconds);
+  const differenceSeconds = Math.abs(labourHours * secondsInHour - scannedSeconds);
   const scannedTime = scannedSeconds > 0 ? formatDuration(scannedSeconds) : 'no time';
   return (
     <Notice

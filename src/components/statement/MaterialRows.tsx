@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { layout, spacing } from '../../theme';
 import type { ReportLine } from '../../types/api';
+import { describeLine } from '../report/lineText';
 import { BottomSheet, Button, Divider, KeyValueRow } from '../ui';
 
 const PREVIEW_LINE_COUNT = 6;
@@ -13,14 +14,8 @@ interface MaterialRowProps {
 }
 
 function MaterialRow({ line }: MaterialRowProps): ReactElement {
-  const { formatMoney, formatNumber } = useFormatters();
-  return (
-    <KeyValueRow
-      label={line.description ?? ''}
-      detail={`${formatNumber(line.quantity ?? 0)} ${line.unit} × ${formatMoney(line.unitPriceCents ?? 0)}`}
-      value={formatMoney(line.totalCents ?? 0)}
-    />
-  );
+  const { title, detail, amount } = describeLine(line, useFormatters());
+  return <KeyValueRow label={title} detail={detail ?? undefined} value={amount} />;
 }
 
 interface MaterialRowsProps {

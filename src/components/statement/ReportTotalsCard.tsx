@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Job, ReportTotals } from '../../types/api';
 import { formatDuration } from '../../utils/dates';
-import { AppText, Card, Divider, KeyValueRow, SectionHeader } from '../ui';
+import { AppText, Card, Divider, KeyValueRow, Notice, SectionHeader } from '../ui';
 
 interface ReportTotalsCardProps {
   job: Job;
@@ -29,9 +29,17 @@ export function ReportTotalsCard({ job, totals }: ReportTotalsCardProps): ReactE
         detail={scannedSeconds > 0 ? `${formatDuration(scannedSeconds)} scanned on site` : 'No time scanned on site'}
         value={formatHours(totals.labourHours)}
       />
+      {scannedSeconds > 0 && totals.labourHours === 0 && (
+        <Notice
+          tone="warning"
+          title="Your time on site is not billed"
+          message="Only the hours in the work report count."
+          action={{ label: 'Add your hours', icon: 'add', onPress: editAction.onPress }}
+        />
+      )}
       <Divider />
       <KeyValueRow label="Materials" value={formatMoney(totals.materialsCents)} />
-      {totals.lineCount === 0 && (
+      {totals.lineCount === 0 && scannedSeconds === 0 && (
         <AppText variant="secondary">
           The report is empty. Add hours and materials there, or charge a fixed price as an extra line.
         </AppText>

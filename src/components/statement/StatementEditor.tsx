@@ -6,6 +6,7 @@ import type { StatementMutation } from '../../hooks/statement/useStatementAction
 import { useStatementForm } from '../../hooks/statement/useStatementForm';
 import { useSubmitBlockers } from '../../hooks/statement/useSubmitBlockers';
 import type { Job, StatementDefaults, StatementInput } from '../../types/api';
+import { UnsavedDraftBanner } from '../queue/UnsavedDraftBanner';
 import { ActionBar, Button, FormScreen, Notice } from '../ui';
 import { LiveTotal } from './LiveTotal';
 import { ReportTotalsCard } from './ReportTotalsCard';
@@ -79,7 +80,7 @@ export function StatementEditor({
   );
 
   return (
-    <FormScreen header={header} footer={footer}>
+    <FormScreen header={header} banner={form.hasWriteFailed && <UnsavedDraftBanner />} footer={footer}>
       <ReturnNotice comment={job.returnComment} />
       {blockers.map(({ notice }) => (
         <Notice key={notice.title} {...notice} />

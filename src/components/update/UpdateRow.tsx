@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQueueActions } from '../../hooks/queue/useQueueActions';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import type { UpdateEntry } from '../../hooks/update/updateEntries';
+import { isPendingDeletion } from '../../stores/queue/queueItems';
 import { spacing } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { PROGRESS_STATUS_LABELS } from '../../utils/progressStatus';
@@ -24,7 +25,7 @@ export const UpdateRow = memo(function UpdateRow({ entry, isLast, onDelete }: Up
   const { retryWithoutFile } = useQueueActions();
   const isSupplier = useCurrentUser().role === 'supplier';
   const { icon, tone } = PROGRESS_APPEARANCES[status];
-  const isBeingDeleted = sync?.isDeletion === true && sync.status === 'pending';
+  const isBeingDeleted = isPendingDeletion(sync);
   const isDeletable = sync === null || (sync.status === 'pending' && !sync.isDeletion);
   const hasFailedFile = files.some(({ uploadState }) => uploadState === 'failed');
 

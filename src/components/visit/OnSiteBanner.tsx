@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useTimer } from '../../hooks/visit/useTimer';
 import { useOpenVisit } from '../../hooks/visit/useVisits';
+import { useVisitTimer } from '../../hooks/visit/useVisitTimer';
 import type { Visit } from '../../types/api';
 import { Banner } from '../ui';
 
@@ -12,13 +12,18 @@ interface VisitBannerProps {
 
 function VisitBanner({ visit }: VisitBannerProps): ReactElement {
   const navigation = useNavigation();
-  return (
+  const { jobId, buildingName, checkInAt } = visit;
+  const elapsedTime = useVisitTimer(checkInAt);
+  const openJob = (): void => navigation.navigate('JobDetail', { jobId });
+  return elapsedTime === null ? (
+    <Banner tone="warning" icon="alarm" message={`Visit auto-closed at ${buildingName}`} onPress={openJob} />
+  ) : (
     <Banner
       tone="success"
       icon="location"
-      message={`On site at ${visit.buildingName}`}
-      detail={useTimer(visit.checkInAt)}
-      onPress={() => navigation.navigate('JobDetail', { jobId: visit.jobId })}
+      message={`On site at ${buildingName}`}
+      detail={elapsedTime}
+      onPress={openJob}
     />
   );
 }

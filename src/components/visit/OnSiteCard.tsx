@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTimer } from '../../hooks/visit/useTimer';
+import { useVisitTimer } from '../../hooks/visit/useVisitTimer';
 import { layout, radius, spacing, tones } from '../../theme';
-import { formatTimestamp } from '../../utils/dates';
-import { AppText, Icon } from '../ui';
+import { formatDateTime, formatTimestamp } from '../../utils/dates';
+import { AUTO_CLOSE_HOURS, getAutoCloseTime } from '../../utils/visits';
+import { AppText, Icon, Notice } from '../ui';
 
 interface OnSiteCardProps {
   /** Time of the check-in. */
@@ -12,6 +13,17 @@ interface OnSiteCardProps {
 }
 
 export function OnSiteCard({ since }: OnSiteCardProps): ReactElement {
+  const elapsedTime = useVisitTimer(since);
+  if (elapsedTime === null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="alarm"
+        title={`Auto-closed after ${AUTO_CLOSE_HOURS} h`}
+        message={`With no check-out, the visit ended on ${formatDateTime(getAutoCloseTime(since))}.`}
+      />
+    );
+  }
   return (
     <View accessible role="timer" style={styles.card}>
       <View style={styles.text}>
@@ -19,7 +31,7 @@ export function OnSiteCard({ since }: OnSiteCardProps): ReactElement {
           On site since {formatTimestamp(since)}
         </AppText>
         <AppText variant="figure" color="inverse">
-          {useTimer(since)}
+          {elapsedTime}
         </AppText>
       </View>
       <Icon name="location" size={36} color="inverse" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Visit } from '../../types/api';
+import { AUTO_CLOSE_HOURS } from '../../utils/visits';
 import { Tag, TagRow, type TagProps } from '../ui';
 
 interface VisitFlag extends TagProps {
@@ -8,7 +9,12 @@ interface VisitFlag extends TagProps {
 }
 
 const VISIT_FLAGS: VisitFlag[] = [
-  { label: 'Auto-closed after 14 h', icon: 'alarm', tone: 'warning', isSet: (visit) => visit.autoClosed },
+  {
+    label: `Auto-closed after ${AUTO_CLOSE_HOURS} h`,
+    icon: 'alarm',
+    tone: 'warning',
+    isSet: (visit) => visit.autoClosed,
+  },
   {
     label: 'Closed by cancellation',
     icon: 'close-circle',

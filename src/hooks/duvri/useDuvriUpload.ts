@@ -25,7 +25,7 @@ interface UploadFailure {
   isRetryable: boolean;
 }
 
-export interface DuvriUpload {
+interface DuvriUpload {
   /** The picked file, until it is published or discarded. */
   file: LocalFile | undefined;
   /** From 0 to 1 while the file is being published, and null otherwise. */

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getReport } from '../../services/api/generated';
@@ -18,16 +18,12 @@ export interface WorkReport {
   totals: ReportTotals;
 }
 
-export function getReportQueryOptions(jobId: string): UseQueryOptions<Report> {
-  return {
-    queryKey: queryKeys.report(jobId),
-    queryFn: async ({ signal }) => (await getReport({ path: { jobId }, signal })).data,
-  };
-}
-
 /** Reads the work report of `jobId`, including the writes in the offline queue. */
 export function useReport(jobId: string): WorkReport {
-  const query = useQuery(getReportQueryOptions(jobId));
+  const query = useQuery({
+    queryKey: queryKeys.report(jobId),
+    queryFn: async ({ signal }) => (await getReport({ path: { jobId }, signal })).data,
+  });
   const items = useQueueItems(jobId);
   const serverLines = query.data?.lines;
   const report = useMemo(() => {

@@ -13,6 +13,7 @@ import { useFormatters } from '../useFormatters';
 export interface StatementForm extends StatementEvaluation {
   values: StatementValues;
   isValid: boolean;
+  hasWriteFailed: boolean;
   setValues: (changes: Partial<StatementValues>) => void;
   /** Makes the rate's error visible, which it is not while the rate is first typed. */
   touchLabourRate: () => void;
@@ -26,6 +27,7 @@ export function useStatementForm(
 ): StatementForm {
   const { locale } = useFormatters();
   const draft = useStatementDraftStore((state) => state.draftsByJobId[jobId]);
+  const hasWriteFailed = useStatementDraftStore.useHasWriteFailed();
   const [isRateTouched, setIsRateTouched] = useState(false);
   const values = { ...getDefaultValues(defaults, locale), ...draft };
   const { amounts, errors } = evaluateStatement(values, reportTotals, locale);
@@ -34,6 +36,7 @@ export function useStatementForm(
     amounts,
     errors: isRateTouched ? errors : { ...errors, labourRate: undefined },
     isValid: !Object.values(errors).some(Boolean),
+    hasWriteFailed,
     setValues: (changes) => editStatementDraft(jobId, changes),
     touchLabourRate: () => setIsRateTouched(true),
   };

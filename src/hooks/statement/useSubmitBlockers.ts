@@ -7,7 +7,7 @@ import { formatCount } from '../../utils/text';
 import { usePendingCounts, type PendingCount } from '../queue/usePendingCounts';
 import { useIsOnline } from '../useIsOnline';
 
-export interface SubmitBlocker {
+interface SubmitBlocker {
   /** The short form, for the line above the disabled button. */
   hint: string;
   notice: NoticeProps;
@@ -19,7 +19,7 @@ const OFFLINE_BLOCKER: SubmitBlocker = {
     tone: 'warning',
     icon: 'cloud-offline',
     title: 'Submitting needs a connection',
-    message: 'Turn on Wi-Fi or mobile data. What you enter here is saved on this phone.',
+    message: 'You can fill it in now, and submit it when you have a signal.',
   },
 };
 

@@ -17,6 +17,7 @@ export interface UpdateTextValues {
 
 export interface UpdateDraftEditor {
   draft: UpdateDraft;
+  hasWriteFailed: boolean;
   /** Durable directory for the draft's files. */
   directory: string;
   saveText: (values: UpdateTextValues) => void;
@@ -43,6 +44,7 @@ export function useUpdateDraft(jobId: string): UpdateDraftEditor {
   const directory = `attachments/${useCurrentUser().id}/${jobId}`;
   const [store] = useState(useUpdateDraftStore.getStore);
   const draft = useUpdateDraftStore(({ draftsByJobId }) => draftsByJobId[jobId] ?? EMPTY_UPDATE_DRAFT);
+  const hasWriteFailed = useUpdateDraftStore.useHasWriteFailed();
 
   // A picker can resolve long after the render that opened it.
   const getDraft = (): UpdateDraft => store.getState().draftsByJobId[jobId] ?? EMPTY_UPDATE_DRAFT;
@@ -63,6 +65,7 @@ export function useUpdateDraft(jobId: string): UpdateDraftEditor {
 
   return {
     draft,
+    hasWriteFailed,
     directory,
     saveText: changeDraft,
     addAttachments,

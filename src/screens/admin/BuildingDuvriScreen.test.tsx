@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildBuilding,
@@ -8,6 +8,7 @@ import {
   HttpError,
   NetworkError,
 } from '../../../dev/memoryServer';
+import { pressButton, pressControl } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const VERSIONS_ROUTE = '/buildings/{id}/duvri-versions';
@@ -24,12 +25,8 @@ async function pickFile(services, sizeBytes = 1000) {
   services.pdfPicker.pickPdfs.mockResolvedValue([
     { uri: 'memory:picked', name: 'Risks.pdf', mimeType: 'application/pdf', sizeBytes },
   ]);
-  await userEvent.press(await screen.findByRole('button', { name: /^Upload / }));
+  await pressButton(/^Upload /);
   await screen.findByText('Risks.pdf');
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a PDF of 30 MiB is published after a confirmation', async () => {
@@ -104,7 +101,7 @@ test('the history says who read which version and when', async () => {
     duvriAcknowledgements: [buildDuvriAcknowledgement({ duvriVersionId: oldVersion.id })],
   });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Read by' }));
+  await pressControl('radio', 'Read by');
 
   expect(await screen.findByRole('button', { name: 'Marco Ferri' })).toHaveTextContent(
     /Job 142.*Read on 5 Jan.*08:10.*Replaced version of 4 Jan.*10:00/,

@@ -10,6 +10,14 @@ import {
 } from '../../../dev/memoryServer';
 import { renderScreen } from '../../testing/render';
 
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-05T10:00:00Z'), advanceTimers: true });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 function renderVisits(user, job, visits) {
   return renderScreen('JobVisits', { jobId: job.id }, { server: createMemoryServer({ user, jobs: [job], visits }) });
 }
@@ -51,4 +59,16 @@ test('a check-in appears live, with the timer and outside the total', async () =
   expect(await screen.findByRole('timer')).toHaveTextContent(/On site since.*08:15/);
   expect(screen.getByLabelText('Duration: On site')).toBeOnTheScreen();
   expect(screen.queryByText('Time on site')).not.toBeOnTheScreen();
+});
+
+test('the timer gives way to the auto-close when a cached open visit reaches 14 hours', async () => {
+  const job = buildJob({ onSiteSince: '2027-01-05T07:15:00Z' });
+  await renderVisits(buildSupplier(), job, [buildOpenVisit(job)]);
+  await screen.findByRole('timer');
+
+  jest.setSystemTime(new Date('2027-01-05T21:15:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByText('With no check-out, the visit ended on 5 Jan, 22:15.')).toBeOnTheScreen();
+  expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
 });

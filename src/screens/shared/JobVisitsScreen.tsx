@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DetailHeader, EmptyState, PagedList, Screen } from '../../components/ui';
+import { JobSectionHeader } from '../../components/job/JobSectionHeader';
+import { EmptyState, PagedList, Screen } from '../../components/ui';
 import { JobVisitTotals } from '../../components/visit/JobVisitTotals';
 import { OnSiteCard } from '../../components/visit/OnSiteCard';
 import { VisitCard } from '../../components/visit/VisitCard';
@@ -8,8 +9,6 @@ import { useJobPreview } from '../../hooks/job/useJob';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useJobVisits } from '../../hooks/visit/useVisits';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { formatJobTitle } from '../../utils/jobs';
-import { joinParts } from '../../utils/text';
 
 export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'JobVisits'>): ReactElement {
   const { jobId } = route.params;
@@ -25,9 +24,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
   );
 
   return (
-    <Screen
-      header={<DetailHeader title="Visits" subtitle={job && joinParts(formatJobTitle(job), job.building.name)} />}
-    >
+    <Screen header={<JobSectionHeader jobId={jobId} title="Visits" />}>
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}

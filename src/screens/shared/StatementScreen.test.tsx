@@ -9,6 +9,7 @@ import {
   createMemoryServer,
   HttpError,
 } from '../../../dev/memoryServer';
+import { pressButton, pressControl } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const APPROVE_ROUTE = '/jobs/{jobId}/statement/approve';
@@ -22,11 +23,6 @@ async function openStatement({ user = buildAdmin(), job: jobOverrides = {}, stat
   const environment = await renderScreen('Statement', { jobId: job.id }, { server });
   await screen.findByText('Labour');
   return { ...environment, job };
-}
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function getBodies(server, route) {
@@ -69,7 +65,7 @@ test('renders only a window of 500 lines', async () => {
   await openStatement({ statement: { lines: Array.from({ length: 500 }, () => buildMaterialLine(job)) } });
   expect(screen.getAllByText('Copper elbow 22 mm')).toHaveLength(6);
 
-  await press('Show all 500 materials');
+  await pressButton('Show all 500 materials');
 
   const renderedLineCount = screen.getAllByText('Copper elbow 22 mm', { includeHiddenElements: true }).length;
   expect(renderedLineCount).toBeGreaterThan(6);
@@ -78,10 +74,10 @@ test('renders only a window of 500 lines', async () => {
 
 test('approves the revision after a confirmation', async () => {
   const { server, services } = await openStatement({ statement: { revision: 3 } });
-  await press('Approve statement');
+  await pressButton('Approve statement');
   expect(getBodies(server, APPROVE_ROUTE)).toEqual([]);
 
-  await press('Approve and close');
+  await pressButton('Approve and close');
 
   await waitFor(() => expect(services.snackbar.show).toHaveBeenCalledWith('Statement approved'));
   expect(getBodies(server, APPROVE_ROUTE)).toEqual([{ revision: 3 }]);
@@ -90,12 +86,12 @@ test('approves the revision after a confirmation', async () => {
 
 test('does not approve a revision that arrives while the confirmation is open', async () => {
   const { server, job } = await openStatement();
-  await press('Approve statement');
+  await pressButton('Approve statement');
   Object.assign(job.statement, { revision: 2, totalCents: 99900 });
   act(() => server.emit({ type: 'change', topics: ['job', 'statement'], jobId: job.id }));
   await screen.findAllByText('€999.00', { includeHiddenElements: true });
 
-  await press('Approve and close');
+  await pressButton('Approve and close');
 
   expect(getBodies(server, APPROVE_ROUTE)).toEqual([{ revision: 1 }]);
 });
@@ -105,9 +101,9 @@ test('shows why an approval was refused, and does not offer to repeat it', async
   server.addRoute('POST', APPROVE_ROUTE, () => {
     throw new HttpError(409, { code: 'stale_revision', message: 'The supplier has sent a newer statement.' });
   });
-  await press('Approve statement');
+  await pressButton('Approve statement');
 
-  await press('Approve and close');
+  await pressButton('Approve and close');
 
   expect(await screen.findByText('The supplier has sent a newer statement.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Approve and close' })).toBeDisabled();
@@ -116,18 +112,18 @@ test('shows why an approval was refused, and does not offer to repeat it', async
 test('does not return a statement without a comment', async () => {
   await openStatement();
 
-  await press('Return');
+  await pressButton('Return');
 
   expect(screen.getByRole('button', { name: 'Return statement' })).toBeDisabled();
 });
 
 test('returns the statement with the comment', async () => {
   const { server } = await openStatement();
-  await press('Return');
-  await press('Check rate', 'radio');
+  await pressButton('Return');
+  await pressControl('radio', 'Check rate');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'We agreed €35.');
 
-  await press('Return statement');
+  await pressButton('Return statement');
 
   expect(await screen.findByText('Statement returned')).toBeOnTheScreen();
   expect(getBodies(server, RETURN_ROUTE)).toEqual([{ revision: 1, comment: 'Check rate. We agreed €35.' }]);
@@ -155,7 +151,7 @@ test('leads the supplier from a returned statement to the form', async () => {
     statement: { state: 'returned', returnComment: 'Check hours' },
   });
 
-  await press('Edit statement');
+  await pressButton('Edit statement');
 
   expect(await screen.findByText('From the work report')).toBeOnTheScreen();
 });
@@ -178,7 +174,7 @@ test('shares the job report, downloaded with the session token', async () => {
   const { services, job } = await openStatement();
   const download = jest.spyOn(services.files, 'download');
 
-  await press(/Job report/);
+  await pressButton(/Job report/);
 
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Job 142 report.pdf' })),
@@ -193,7 +189,7 @@ test('says when the job report cannot be downloaded', async () => {
   const { services } = await openStatement();
   jest.spyOn(services.files, 'download').mockRejectedValue(new Error('Network request failed'));
 
-  await press(/Job report/);
+  await pressButton(/Job report/);
 
   await waitFor(() =>
     expect(services.snackbar.show).toHaveBeenCalledWith(expect.stringContaining('could not be shared')),

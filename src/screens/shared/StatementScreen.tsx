@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { JobStatusTag } from '../../components/job/JobTags';
+import { ReportSkeleton } from '../../components/report/ReportSkeleton';
 import { CloseJobSheet } from '../../components/statement/CloseJobSheet';
 import { ReturnStatementSheet } from '../../components/statement/ReturnStatementSheet';
 import { StatementReview } from '../../components/statement/StatementReview';
@@ -56,7 +57,7 @@ export function StatementScreen({ navigation, route }: RootStackScreenProps<'Sta
             action={{ label: 'Back to the job', onPress: navigation.goBack }}
           />
         ) : (
-          <QueryFallback query={job ? statementQuery : jobQuery} />
+          <QueryFallback query={job ? statementQuery : jobQuery} skeleton={<ReportSkeleton />} />
         )}
       </ScrollScreen>
     );

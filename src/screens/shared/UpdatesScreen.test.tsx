@@ -9,6 +9,7 @@ import {
   createMemoryServer,
   HttpError,
 } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const UPDATES_ROUTE = '/jobs/{jobId}/updates';
@@ -18,10 +19,6 @@ const job = buildEditableJob();
 const createServer = (records = {}) => createMemoryServer({ user: buildSupplier(), jobs: [job], ...records });
 const renderUpdates = (server) => renderScreen('Updates', { jobId: job.id }, { server });
 const neverRespond = () => new Promise(() => undefined);
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function postUpdate(note) {
   await pressButton('New update');

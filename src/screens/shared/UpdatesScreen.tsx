@@ -12,6 +12,7 @@ import { useQueueActions } from '../../hooks/queue/useQueueActions';
 import type { UpdateEntry } from '../../hooks/update/updateEntries';
 import { useHasUpdateDraft } from '../../hooks/update/useUpdateDraft';
 import { useUpdates } from '../../hooks/update/useUpdates';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 function getEmptyMessage(job: JobPreview | undefined, canEdit: boolean): string {
@@ -29,8 +30,17 @@ export function UpdatesScreen({ navigation, route }: RootStackScreenProps<'Updat
   const { query, entries } = useUpdates(jobId);
   const hasDraft = useHasUpdateDraft(jobId);
   const { addWrite } = useQueueActions();
-  const [deletion, setDeletion] = useState({ targetId: '', isConfirming: false });
-  const confirmDeletion = useCallback((targetId: string) => setDeletion({ targetId, isConfirming: true }), []);
+  const [targetId, setTargetId] = useState('');
+  const { requestConfirmation, sheetProps } = useConfirmation(() =>
+    addWrite({ type: 'deleteUpdate', jobId, targetId }),
+  );
+  const confirmDeletion = useCallback(
+    (updateId: string) => {
+      setTargetId(updateId);
+      requestConfirmation();
+    },
+    [requestConfirmation],
+  );
   const canEdit = job?.allowedActions.includes('edit_updates') ?? false;
 
   // The composer returns to a list that may be scrolled away from the update just posted.
@@ -75,12 +85,10 @@ export function UpdatesScreen({ navigation, route }: RootStackScreenProps<'Updat
         empty={<EmptyState icon="chatbubbles" title="No updates" message={getEmptyMessage(job, canEdit)} />}
       />
       <DeletionSheet
-        visible={deletion.isConfirming}
+        {...sheetProps}
         title="Delete this update?"
         message="Its note, photos and documents are removed for the administrator too."
         confirmLabel="Yes, delete"
-        onClose={() => setDeletion({ ...deletion, isConfirming: false })}
-        onConfirmed={() => addWrite({ type: 'deleteUpdate', jobId, targetId: deletion.targetId })}
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   createMemoryServer,
   HttpError,
 } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const job = buildEditableJob();
@@ -21,10 +22,6 @@ function renderReport(records = {}) {
     ...records,
   });
   return renderScreen('WorkReport', { jobId: job.id }, { server });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function changeQuantity(quantity) {

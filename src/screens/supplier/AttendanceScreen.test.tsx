@@ -109,3 +109,9 @@ test('the On site banner shows the elapsed time and opens the job', async () => 
 
   expect(await screen.findByText(job.damageDescription)).toBeOnTheScreen();
 });
+
+test('the banner of a cached open visit older than 14 hours says that it was auto-closed', async () => {
+  await renderAttendance({ jobs: [job], visits: [buildOpenVisit(job, { checkInAt: '2027-01-09T19:00:00Z' })] });
+
+  expect(await screen.findByRole('button', { name: 'Visit auto-closed at Condominio Aurora' })).toBeOnTheScreen();
+});

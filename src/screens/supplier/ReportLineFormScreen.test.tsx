@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildEditableJob, buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
+import { buildEditableJob, buildMaterialLine, buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
+import { pressButton, pressControl } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const job = buildEditableJob();
@@ -13,10 +14,6 @@ function renderForm(params, records = {}) {
     localization: { getLocale: () => 'it-IT', getTimeZone: () => 'Europe/Rome' },
   });
   return renderScreen('ReportLineForm', { jobId: job.id, ...params }, { server, services });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label, text) {
@@ -36,8 +33,8 @@ test('the stepper moves by a quarter hour and stops at 24', async () => {
 
 test('hours can be dated to an earlier day', async () => {
   const { server } = await renderForm({ kind: 'labour' });
-  await userEvent.press(await screen.findByRole('radio', { name: '4 h' }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Another day' }));
+  await pressControl('radio', '4 h');
+  await pressControl('radio', 'Another day');
   fireEvent(screen.getByLabelText('Day worked'), 'confirm', new Date(2025, 2, 5));
 
   await pressButton('Add to report');
@@ -81,4 +78,17 @@ test('a line that no longer exists says so', async () => {
   await renderForm({ kind: 'material', lineId: 'deleted-line' });
 
   expect(await screen.findByText('This line was deleted')).toBeOnTheScreen();
+});
+
+test('a line that another phone deletes during an edit is saved as a new line', async () => {
+  const line = buildMaterialLine(job);
+  const { server } = await renderForm({ kind: 'material', lineId: line.id }, { reportLines: [line] });
+  await fillField('Quantity', '4');
+  server.records.reportLines = [];
+  await act(async () => server.emit({ type: 'change', topics: ['report'], jobId: job.id }));
+
+  await pressButton('Add to report');
+
+  await waitFor(() => expect(server.records.reportLines).toMatchObject([{ quantity: 4, unitPriceCents: 1250 }]));
+  expect(server.records.reportLines[0].id).not.toBe(line.id);
 });

@@ -5,6 +5,7 @@ import { ApiForm } from '../../components/form/ApiForm';
 import { FormDiscardGuard } from '../../components/form/FormDiscardGuard';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { JobSectionHeader } from '../../components/job/JobSectionHeader';
+import { InactiveJobNotice } from '../../components/queue/InactiveJobNotice';
 import { DeleteLineButton } from '../../components/report/DeleteLineButton';
 import { HoursField } from '../../components/report/HoursField';
 import { LabourDateField } from '../../components/report/LabourDateField';
@@ -25,6 +26,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { RootStackScreenProps } from '../../navigation/types';
 import type { LineKind } from '../../types/api';
 
+const DELETED_LINE_TITLE = 'This line was deleted';
 const KIND_NOUNS: Record<LineKind, string> = { labour: 'hours', material: 'material' };
 
 interface LineFormProps {
@@ -32,21 +34,24 @@ interface LineFormProps {
   kind: LineKind;
   /** The line to edit. Without it, the form adds one. */
   line?: Line;
+  /** Whether `line` has left the report since the form opened. Saving then adds a new line. */
+  isDeleted: boolean;
 }
 
-function LineForm({ jobId, kind, line }: LineFormProps): ReactElement {
+function LineForm({ jobId, kind, line, isDeleted }: LineFormProps): ReactElement {
   const { job } = useJobPreview(jobId);
   const { locale } = useFormatters();
   const { submitWrite } = useQueueActions();
   const closeScreen = useCloseScreen();
   const [initialValues] = useState(() => getInitialValues(line, locale));
-  const [targetId] = useState(() => line?.id ?? randomUUID());
+  const [newLineId] = useState(randomUUID);
+  const editedLineId = isDeleted ? undefined : line?.id;
   const isLocked = job?.allowedActions.includes('edit_report') === false;
 
   async function saveLine(values: LineFormValues): Promise<void> {
-    const type = line ? 'editLine' : 'addLine';
-    await submitWrite({ type, jobId, targetId, line: convertToLine(kind, values, locale) });
-    closeScreen(line ? 'Line updated' : 'Added to the work report');
+    const type = editedLineId ? 'editLine' : 'addLine';
+    await submitWrite({ type, jobId, targetId: editedLineId ?? newLineId, line: convertToLine(kind, values, locale) });
+    closeScreen(editedLineId ? 'Line updated' : 'Added to the work report');
   }
 
   return (
@@ -55,14 +60,15 @@ function LineForm({ jobId, kind, line }: LineFormProps): ReactElement {
         header={
           <JobSectionHeader jobId={jobId} title={`${line ? 'Edit' : 'Add'} ${KIND_NOUNS[kind]}`} leftButton="close" />
         }
-        footer={!isLocked && <SubmitBar label={line ? 'Save changes' : 'Add to report'} icon="checkmark" />}
+        footer={!isLocked && <SubmitBar label={editedLineId ? 'Save changes' : 'Add to report'} icon="checkmark" />}
       >
-        {isLocked && (
+        {isLocked && <InactiveJobNotice message="Its work report cannot be changed now." />}
+        {isDeleted && !isLocked && (
           <Notice
             tone="warning"
-            icon="lock-closed"
-            title="This job is no longer active"
-            message="Its work report cannot be changed now."
+            icon="trash"
+            title={DELETED_LINE_TITLE}
+            message="You can add it to the report again."
           />
         )}
         {kind === 'labour' ? (
@@ -73,30 +79,39 @@ function LineForm({ jobId, kind, line }: LineFormProps): ReactElement {
         ) : (
           <MaterialFields />
         )}
-        {line && !isLocked && <DeleteLineButton jobId={jobId} lineId={line.id} />}
+        {line && !isLocked && <DeleteLineButton jobId={jobId} lineId={line.id} disabled={isDeleted} />}
       </FormScreen>
       <FormDiscardGuard />
     </ApiForm>
   );
 }
 
-export function ReportLineFormScreen({ route }: RootStackScreenProps<'ReportLineForm'>): ReactElement {
+export function ReportLineFormScreen({ navigation, route }: RootStackScreenProps<'ReportLineForm'>): ReactElement {
   const { jobId, kind, lineId } = route.params;
   const { query, entries } = useReport(jobId);
   // The form keeps the line that it opened with, so that a refetch never replaces what is being typed.
   const [line, setLine] = useState<Line>();
-  const foundLine = line ?? entries.find(({ id }) => id === lineId);
+  const listedLine = entries.find(({ id }) => id === lineId);
+  const foundLine = line ?? listedLine;
   if (foundLine !== line) {
     setLine(foundLine);
   }
 
   if (lineId === undefined || foundLine) {
-    return <LineForm jobId={jobId} kind={kind} line={foundLine} />;
+    return <LineForm jobId={jobId} kind={kind} line={foundLine} isDeleted={lineId !== undefined && !listedLine} />;
   }
   return (
     <Screen header={<JobSectionHeader jobId={jobId} title={`Edit ${KIND_NOUNS[kind]}`} leftButton="close" />}>
       <QueryView query={query}>
-        {() => <EmptyState icon="trash" tone="neutral" title="This line was deleted" />}
+        {() => (
+          <EmptyState
+            icon="trash"
+            tone="neutral"
+            title={DELETED_LINE_TITLE}
+            message="It is no longer in the work report."
+            action={{ label: 'Back to the report', onPress: navigation.goBack }}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   buildEditableJob,
@@ -10,6 +10,7 @@ import {
   HttpError,
   NetworkError,
 } from '../../../dev/memoryServer';
+import { pressButton, pressControl } from '../../testing/controls';
 import { renderScreen, stopApp } from '../../testing/render';
 
 const STATEMENT_ROUTE = '/jobs/{jobId}/statement';
@@ -36,19 +37,19 @@ async function openForm(server = createServer(), options = {}) {
   return environment;
 }
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-}
-
-async function type(label, text) {
+async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 }
 
+/** The button is disabled while the report is being refetched. */
+async function pressSubmit() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Submit statement', disabled: false }));
+}
+
 async function submit() {
-  await press('Submit statement');
-  await press('Submit and lock report');
+  await pressSubmit();
+  await pressButton('Submit and lock report');
 }
 
 function getSubmittedBodies(server) {
@@ -65,7 +66,7 @@ test('fills in the remembered rate', async () => {
 test('updates the total while the rate is typed', async () => {
   await openForm();
 
-  await type('Labour rate', '35,5');
+  await fillField('Labour rate', '35,5');
 
   expect(screen.getByText('€126.25')).toBeOnTheScreen();
 });
@@ -75,7 +76,7 @@ test('keeps a typed rate when the remembered one arrives later', async () => {
   let sendDefaults;
   server.addRoute('GET', `${STATEMENT_ROUTE}/defaults`, () => new Promise((resolve) => (sendDefaults = resolve)));
   await openForm(server);
-  await type('Labour rate', '55');
+  await fillField('Labour rate', '55');
 
   await act(async () => sendDefaults({ labourRateCents: 4000, extraLines: [], notes: 'From the server' }));
 
@@ -83,10 +84,20 @@ test('keeps a typed rate when the remembered one arrives later', async () => {
   expect(screen.getByLabelText('Labour rate')).toHaveDisplayValue('55');
 });
 
+test('leads to the work report when time was scanned but no hours are billed', async () => {
+  const server = createServer({ visits: { ...buildEditableJob().visits, count: 1, totalSeconds: 8760 } });
+  server.records.reportLines = [];
+  await openForm(server);
+
+  await pressButton('Add your hours');
+
+  expect(await screen.findByRole('button', { name: 'Add hours' })).toBeOnTheScreen();
+});
+
 test('asks for a missing rate instead of confirming', async () => {
   await openForm(createServer({}, { labourRateCents: null }));
 
-  await press('Submit statement');
+  await pressSubmit();
 
   expect(screen.getAllByText('Enter your hourly rate.')).not.toHaveLength(0);
   expect(screen.queryByText('Submit the statement?')).toBeNull();
@@ -95,7 +106,7 @@ test('asks for a missing rate instead of confirming', async () => {
 test('sends nothing before the confirmation', async () => {
   const { server } = await openForm();
 
-  await press('Submit statement');
+  await pressSubmit();
 
   expect(await screen.findByText(/Submitting locks the work report/)).toBeOnTheScreen();
   expect(getSubmittedBodies(server)).toEqual([]);
@@ -103,12 +114,12 @@ test('sends nothing before the confirmation', async () => {
 
 test('submits the report revision, rate, extra lines and notes, and opens the statement', async () => {
   const { server, services } = await openForm();
-  await press('Add a charge or discount');
-  await press('Discount', 'radio');
-  await type('Description', ' Agreed discount ');
-  await type('Amount', '7,50');
-  await press('Add line');
-  await type('Notes (optional)', 'Tested under pressure. ');
+  await pressButton('Add a charge or discount');
+  await pressControl('radio', 'Discount');
+  await fillField('Description', ' Agreed discount ');
+  await fillField('Amount', '7,50');
+  await pressButton('Add line');
+  await fillField('Notes (optional)', 'Tested under pressure. ');
 
   await submit();
 
@@ -127,9 +138,9 @@ test('submits the report revision, rate, extra lines and notes, and opens the st
 test('edits an extra line', async () => {
   await openForm(createServer({}, { extraLines: [CALL_OUT] }));
 
-  await press('Edit Night call-out, €50.00');
-  await type('Amount', '60');
-  await press('Save line');
+  await pressButton('Edit Night call-out, €50.00');
+  await fillField('Amount', '60');
+  await pressButton('Save line');
 
   expect(await screen.findByText('€197.50')).toBeOnTheScreen();
 });
@@ -138,7 +149,7 @@ test('removes only the chosen one of two equal extra lines', async () => {
   await openForm(createServer({}, { extraLines: [CALL_OUT, CALL_OUT] }));
 
   fireEvent.press((await screen.findAllByRole('button', { name: 'Edit Night call-out, €50.00' }))[0]);
-  await press('Remove');
+  await pressButton('Remove');
 
   expect(await screen.findByText('€187.50')).toBeOnTheScreen();
 });
@@ -154,19 +165,28 @@ test('does not confirm a negative total', async () => {
   await openForm(createServer({}, { extraLines: [{ description: 'Discount', amountCents: -20000 }] }));
   await screen.findByText('The total cannot be negative. Reduce the discount.');
 
-  await press('Submit statement');
+  await pressSubmit();
 
   expect(screen.queryByText('Submit the statement?')).toBeNull();
 });
 
 test('keeps the draft across a restart', async () => {
   const { server, services } = await openForm();
-  await type('Notes (optional)', 'Half written');
+  await fillField('Notes (optional)', 'Half written');
 
   await stopApp();
   await openForm(server, { services: { ...services, durableStorage: { ...services.durableStorage } } });
 
   expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
+});
+
+test('says when the draft cannot be stored', async () => {
+  const { services } = await openForm();
+  jest.spyOn(services.durableStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await fillField('Labour rate', '55');
+
+  expect(await screen.findByText('Draft not saved. Free some space on this phone.')).toBeOnTheScreen();
 });
 
 test('shows the new total after the server refuses a stale revision', async () => {
@@ -187,7 +207,7 @@ test('keeps what was typed after a network failure', async () => {
   server.addRoute('POST', STATEMENT_ROUTE, () => {
     throw new NetworkError();
   });
-  await type('Notes (optional)', 'Tested under pressure.');
+  await fillField('Notes (optional)', 'Tested under pressure.');
 
   await submit();
 
@@ -219,15 +239,15 @@ test.each([
   server.addRoute('PUT', '/jobs/{jobId}/report-lines/{id}', () => {
     throw error;
   });
-  await press('Edit work report');
-  await press('Add hours');
-  await type('Hours', '1');
-  await press('Add to report');
-  await press('Back');
+  await pressButton('Edit work report');
+  await pressButton('Add hours');
+  await fillField('Hours', '1');
+  await pressButton('Add to report');
+  await pressButton('Back');
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Submit statement' })).toBeDisabled();
-  await press('Open work report');
+  await pressButton('Open work report');
   expect(await screen.findByRole('heading', { name: 'Work report' })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildEditableJob, buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
+import { pressButton, pressControl } from '../../testing/controls';
 import { renderScreen, stopApp } from '../../testing/render';
 
 const MEBIBYTE = 1024 * 1024;
@@ -19,10 +20,6 @@ function renderComposer(options = {}) {
   return renderScreen('UpdateComposer', { jobId: job.id }, { server, ...options });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function addDocuments(services, documents) {
   services.pdfPicker.pickPdfs.mockResolvedValueOnce(documents);
   await pressButton('Add documents');
@@ -32,7 +29,7 @@ async function addDocuments(services, documents) {
 test('posts the status, the trimmed note and the uploaded document', async () => {
   const { server, services } = await renderComposer();
   server.addRoute('POST', '/files', () => ({}));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Waiting for parts' }));
+  await pressControl('radio', 'Waiting for parts');
   await userEvent.paste(await findNoteField(), ' The valve is seized. ');
   await addDocuments(services, [buildPdf('Order.pdf')]);
 
@@ -112,4 +109,14 @@ test('when the phone cannot store the update, the form says so and keeps the not
   expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
   expect(await findNoteField()).toHaveDisplayValue('Half written');
   expect(server.records.updates).toEqual([]);
+});
+
+test('a draft that cannot be stored is not called saved', async () => {
+  const { services } = await renderComposer();
+  jest.spyOn(services.durableStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await userEvent.paste(await findNoteField(), 'Half written');
+
+  expect(await screen.findByText('Draft not saved. Free some space on this phone.')).toBeOnTheScreen();
+  expect(screen.queryByText('Draft saved')).not.toBeOnTheScreen();
 });

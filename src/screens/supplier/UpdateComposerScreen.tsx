@@ -6,12 +6,15 @@ import { ApiForm } from '../../components/form/ApiForm';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { JobSectionHeader } from '../../components/job/JobSectionHeader';
 import { DeletionSheet } from '../../components/queue/DeletionSheet';
-import { FormScreen, FormTextField, IconButton, Notice } from '../../components/ui';
+import { InactiveJobNotice } from '../../components/queue/InactiveJobNotice';
+import { UnsavedDraftBanner } from '../../components/queue/UnsavedDraftBanner';
+import { FormScreen, FormTextField, IconButton } from '../../components/ui';
 import { AttachmentFields } from '../../components/update/AttachmentFields';
 import { ProgressField } from '../../components/update/ProgressField';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useHasUpdateDraft, useUpdateDraft, type UpdateTextValues } from '../../hooks/update/useUpdateDraft';
 import { useUpdates } from '../../hooks/update/useUpdates';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../utils/validation';
 
@@ -44,7 +47,7 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
     status: editor.draft.status ?? (hasUpdates ? 'in_progress' : 'started'),
     note: editor.draft.note,
   });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const confirmation = useConfirmation(discardDraft);
   const isLocked = job?.allowedActions.includes('edit_updates') === false;
 
   async function postUpdate(values: UpdateTextValues): Promise<void> {
@@ -64,7 +67,7 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
           <JobSectionHeader
             jobId={jobId}
             title="New update"
-            subtitle={hasDraft ? 'Draft saved' : undefined}
+            subtitle={hasDraft && !editor.hasWriteFailed ? 'Draft saved' : undefined}
             leftButton="close"
             right={
               hasDraft && (
@@ -72,21 +75,17 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
                   icon="trash-outline"
                   label="Discard draft"
                   color="secondary"
-                  onPress={() => setIsConfirmingDiscard(true)}
+                  onPress={confirmation.requestConfirmation}
                 />
               )
             }
           />
         }
+        banner={hasDraft && editor.hasWriteFailed && <UnsavedDraftBanner />}
         footer={!isLocked && <SubmitBar label="Post update" icon="paper-plane" />}
       >
         {isLocked && (
-          <Notice
-            tone="warning"
-            icon="lock-closed"
-            title="This job is no longer active"
-            message="It takes no updates now. Your draft stays on this phone until you discard it."
-          />
+          <InactiveJobNotice message="It takes no updates now. Your draft stays on this phone until you discard it." />
         )}
         <ProgressField />
         <FormTextField
@@ -100,12 +99,10 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
       </FormScreen>
       <DraftSaver onChange={editor.saveText} />
       <DeletionSheet
-        visible={isConfirmingDiscard}
+        {...confirmation.sheetProps}
         title="Discard this draft?"
         message="Its note, photos and documents are removed from Portone."
         confirmLabel="Yes, discard"
-        onClose={() => setIsConfirmingDiscard(false)}
-        onConfirmed={discardDraft}
       />
     </ApiForm>
   );

@@ -17,6 +17,10 @@ export function isDeletion({ type }: Pick<QueueItem, 'type'>): boolean {
   return type === 'deleteUpdate' || type === 'deleteLine';
 }
 
+export function isPendingDeletion(sync: SyncState | null): boolean {
+  return sync?.isDeletion === true && sync.status === 'pending';
+}
+
 export function isUpdateWrite({ type }: QueueItem): boolean {
   return type === 'postUpdate' || type === 'deleteUpdate';
 }

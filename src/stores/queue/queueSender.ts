@@ -17,7 +17,7 @@ interface QueueSenderOptions {
   onAcknowledged: (acknowledgement: Acknowledgement) => Promise<void>;
 }
 
-export interface QueueSender {
+interface QueueSender {
   /** Ends the current backoff, as after a reconnection. */
   resume: () => void;
   /** Aborts the request in flight. Its item stays queued, and the next sender replays it. */

@@ -7,7 +7,7 @@ import { getAttachments, isDeletion, replaceAttachments } from './queueItems';
 import type { QueuedAttachment, QueueItem } from './types';
 import { useUploadProgressStore } from './uploadProgressStore';
 
-export interface RequestOptions {
+interface RequestOptions {
   /** Holds the Authorization of the queue's owner, so that no request can go out under a later session. */
   headers: Record<string, string>;
   signal: AbortSignal;

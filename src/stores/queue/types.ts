@@ -11,7 +11,7 @@ export interface QueuedAttachment {
   uploadState: 'pending' | 'uploaded' | 'failed';
 }
 
-export interface UpdateValues {
+interface UpdateValues {
   status: ProgressStatus;
   note: string | null;
   attachments: QueuedAttachment[];

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface UploadProgress {
+interface UploadProgress {
   fileKey: string;
   /** From 0 to 1. */
   fraction: number;

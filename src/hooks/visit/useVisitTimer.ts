@@ -1,0 +1,14 @@
+import { formatTimer, getElapsedSeconds } from '../../utils/dates';
+import { getAutoCloseTime } from '../../utils/visits';
+import { useNow } from '../useNow';
+
+const TICK_INTERVAL_MS = 1000;
+
+/**
+ * Returns the time since `checkInAt` as "01:24:07", updated every second.
+ * Returns null past the auto-close time, since an offline phone still has the visit cached as open.
+ */
+export function useVisitTimer(checkInAt: string): string | null {
+  const now = useNow(TICK_INTERVAL_MS);
+  return now > getAutoCloseTime(checkInAt) ? null : formatTimer(getElapsedSeconds(checkInAt, now));
+}
