@@ -10,7 +10,7 @@ SMTP_TIMEOUT_SECONDS = 10
 
 
 class RecipientRejectedError(Exception):
-    """The mail server refused the recipient permanently, so a retry is useless."""
+    """The mail server reported that the address does not exist, so a retry is useless."""
 
 
 class MailSender(Protocol):
@@ -37,6 +37,7 @@ class SmtpMailSender:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except aiosmtplib.SMTPRecipientsRefused as error:
-            if error.recipients[0].code >= 500:
+            # Status 5.1.x is a bad address. Any other refusal, such as a denied relay, can be fixed in the settings.
+            if error.recipients[0].message.startswith("5.1."):
                 raise RecipientRejectedError(f"smtp_code={error.recipients[0].code}") from error
             raise

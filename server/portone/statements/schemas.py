@@ -30,11 +30,17 @@ class ExtraLine(ApiModel):
     amount_cents: Annotated[int, Field(strict=True), AfterValidator(check_amount)]
 
 
-class StatementInput(ApiModel):
+class StatementContent(ApiModel):
     report_revision: int
     labour_rate_cents: Annotated[int, Field(strict=True), AfterValidator(check_labour_rate)]
     extra_lines: list[ExtraLine] = Field(default_factory=list, max_length=MAX_EXTRA_LINE_COUNT)
     notes: OptionalNote = None
+
+
+class StatementInput(StatementContent):
+    """`previousRevision` is the submission that this one replaces, or 0. It tells a late retry from a resubmission."""
+
+    previous_revision: int | None = None
 
 
 class ApprovalInput(ApiModel):

@@ -15,7 +15,7 @@ from portone.reports.money import MAX_AMOUNT_CENTS, multiply_cents
 from portone.reports.queries import get_report
 from portone.statements.models import StatementModel, StatementState
 from portone.statements.queries import find_latest_submission
-from portone.statements.schemas import ReturnInput, StatementInput
+from portone.statements.schemas import ReturnInput, StatementContent, StatementInput
 from portone.visits.duration import IS_ON_SITE
 from portone.visits.models import VisitModel
 
@@ -23,8 +23,7 @@ from portone.visits.models import VisitModel
 async def submit_statement(context: Context, job_id: UUID, statement_input: StatementInput) -> None:
     job = await lock_job(context, job_id)
     previous = await find_latest_submission(context, job_id)
-    is_pending_or_approved = job.status in (JobStatus.SUBMITTED, JobStatus.CLOSED)
-    if is_pending_or_approved and StatementInput.model_validate(previous) == statement_input:
+    if previous is not None and is_replayed_submission(job, previous, statement_input):
         return
     status = check_transition(job, JobAction.SUBMIT_STATEMENT)
     if statement_input.report_revision != job.report_revision:
@@ -40,7 +39,7 @@ async def submit_statement(context: Context, job_id: UUID, statement_input: Stat
     check_totals(report.materials_cents, total_cents)
     await context.execute(
         insert(StatementModel).values(
-            **statement_input.model_dump(),
+            **statement_input.model_dump(exclude={"previous_revision"}),
             job_id=job_id,
             revision=previous.revision + 1 if previous else 1,
             supplier_id=job.supplier_id,
@@ -57,6 +56,14 @@ async def submit_statement(context: Context, job_id: UUID, statement_input: Stat
     title = f"{get_supplier_label(job)} sent the final statement"
     push = build_push(job.admin_id, job, title, f"{format_job_label(job)}: {format_euros(total_cents)}.")
     await record_job_event(context, job, JobEventKind.STATEMENT_SUBMITTED, [push])
+
+
+def is_replayed_submission(job: Record, latest: Record, statement_input: StatementInput) -> bool:
+    has_same_content = StatementContent.model_validate(latest).model_dump() == statement_input.model_dump(
+        exclude={"previous_revision"}
+    )
+    is_pending_or_approved = job.status in (JobStatus.SUBMITTED, JobStatus.CLOSED)
+    return has_same_content and (is_pending_or_approved or statement_input.previous_revision == latest.revision - 1)
 
 
 def check_totals(materials_cents: int, total_cents: int) -> None:

@@ -4,6 +4,7 @@ from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.smtp import SMTP
+from aiosmtplib import SMTPRecipientsRefused
 
 from portone.notifications.mail import RecipientRejectedError, SmtpMailSender
 from portone.notifications.tasks import send_due_mail
@@ -88,9 +89,17 @@ async def test_line_break_in_a_name_adds_no_header(mail_offer, mailbox, supplier
     assert (mailbox.read_last_message()["Bcc"], mailbox.envelopes[-1].rcpt_tos) == (None, [supplier.email])
 
 
-async def test_permanent_refusal_of_the_recipient_is_reported(smtp_sender, mailbox, supplier, inbox):
+async def test_unknown_address_is_reported_as_permanent(smtp_sender, mailbox, supplier, inbox):
     (message,) = await inbox.read_mail(supplier.email)
-    mailbox.recipient_reply = "550 No such user"
+    mailbox.recipient_reply = "550 5.1.1 No such user"
 
     with pytest.raises(RecipientRejectedError):
+        await smtp_sender.send_mail(message)
+
+
+async def test_denied_relay_is_left_to_be_retried(smtp_sender, mailbox, supplier, inbox):
+    (message,) = await inbox.read_mail(supplier.email)
+    mailbox.recipient_reply = "554 5.7.1 Relay access denied"
+
+    with pytest.raises(SMTPRecipientsRefused):
         await smtp_sender.send_mail(message)

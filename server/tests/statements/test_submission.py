@@ -77,6 +77,18 @@ async def test_replay_after_approval_returns_the_approved_statement(request_subm
     assert (await request_submission()).json()["state"] == "approved"
 
 
+async def test_replay_after_a_return_leaves_the_statement_returned(request_submission, admin, submitted_job):
+    await admin.post_action(submitted_job, "statement/return", revision=1, comment="Check the hours.")
+
+    assert (await request_submission(previousRevision=0)).json()["state"] == "returned"
+
+
+async def test_returned_statement_can_be_resubmitted_unchanged(request_submission, admin, submitted_job):
+    await admin.post_action(submitted_job, "statement/return", revision=1, comment="Check the hours.")
+
+    assert (await request_submission(previousRevision=1)).json()["revision"] == 2
+
+
 async def test_concurrent_replays_store_one_submission(request_submission):
     responses = await asyncio.gather(*(request_submission() for _ in range(4)))
 
