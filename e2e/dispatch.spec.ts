@@ -1,6 +1,7 @@
 import {
   addPhotos,
   createPhoto,
+  DAMAGE,
   expect,
   fillFields,
   getButton,
@@ -11,7 +12,7 @@ import {
   silenceLiveEvents,
   test,
 } from './support';
-import { addBackups, createStudio, DAMAGE, fillJob, getDamageField } from './support/dispatch';
+import { addBackups, createStudio, fillJob, getDamageField } from './support/dispatch';
 import { getJobCard } from './support/jobs';
 
 const BUILDING_FIELDS = {

@@ -1,6 +1,6 @@
-import { addPhotos, createPhoto, expect, getButton, getVisibleText, silenceLiveEvents, test } from './support';
+import { addPhotos, createPhoto, DAMAGE, expect, getButton, getVisibleText, silenceLiveEvents, test } from './support';
 import { signOut } from './support/accounts';
-import { addBackups, createStudio, DAMAGE, dropNextJobResponse, fillJob, getDamageField } from './support/dispatch';
+import { addBackups, createStudio, dropNextJobResponse, fillJob, getDamageField } from './support/dispatch';
 
 /** Opens the app on a connection where neither live events nor job lookups reveal that a job exists. */
 async function openPhoneWithoutConfirmation(openPhone, admin) {

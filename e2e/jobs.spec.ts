@@ -1,7 +1,14 @@
-import { expect, fillFields, getButton, getNotification, getVisibleText, test, waitUntilCached } from './support';
+import {
+  DAMAGE,
+  expect,
+  fillFields,
+  getButton,
+  getNotification,
+  getVisibleText,
+  test,
+  waitUntilCached,
+} from './support';
 import { getJobCard } from './support/jobs';
-
-const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift shaft.';
 
 test('acceptance check 2, job offer: the supplier is notified and sees the job under Offered', async ({
   arrange,

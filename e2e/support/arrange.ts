@@ -14,6 +14,8 @@ import type {
 import { createApiClient, type ApiClient } from './api';
 import type { SampleFile } from './sampleFiles';
 
+export const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift shaft.';
+
 /** Profile fields for an account whose notification banner would cover the header. */
 export const WITHOUT_NOTIFICATIONS = { notificationsEnabled: false };
 
@@ -100,7 +102,7 @@ export class Arranger {
       buildingId: building.id,
       supplierId: supplier.id,
       workType: 'Plumbing',
-      damageDescription: 'Burst pipe in the cellar. Water is reaching the lift shaft.',
+      damageDescription: DAMAGE,
       urgency: 'urgent',
       ...overrides.job,
     });

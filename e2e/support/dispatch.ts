@@ -1,10 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Building } from '../../src/types/api';
-import type { Account, Arranger } from './arrange';
+import { DAMAGE, type Account, type Arranger } from './arrange';
 import { getButton } from './controls';
-
-export const DAMAGE = 'Burst pipe in the cellar. Water is reaching the lift pit.';
 
 export interface Studio {
   admin: Account;

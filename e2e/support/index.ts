@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { WITHOUT_NOTIFICATIONS, type Account, type Arranger, type JobScene } from './arrange';
+export { DAMAGE, WITHOUT_NOTIFICATIONS, type Account, type Arranger, type JobScene } from './arrange';
 export * from './controls';
 export { test } from './fixtures';
 export * from './longNames';
