@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { pressButton } from '../../testing/controls';
-import { pressControl } from '../../testing/dispatch';
 import { renderComponent } from '../../testing/render';
 import { PhotoGrid } from './PhotoGrid';
 
