@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { usePhotoPicker, type PhotoOrigin, type PhotoPickerOptions } from '../../hooks/file/usePhotoPicker';
@@ -28,11 +28,6 @@ export function AddPhotosButton({
   const { addPhotos, isAdding, failure } = usePhotoPicker({ directory, remainingCount, onAdd });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chosenOrigin = useRef<PhotoOrigin | null>(null);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
 
   function closeSheet(origin: PhotoOrigin | null): void {
     chosenOrigin.current = origin;
@@ -71,7 +66,7 @@ export function AddPhotosButton({
           size="small"
           loading={isAdding}
           disabled={disabled}
-          onPress={openSheet}
+          onPress={() => setIsSheetVisible(true)}
           style={variant === 'text' && styles.textButton}
         />
       ) : (

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ export interface SheetProps {
   visible: boolean;
   /** Called for the close button, the backdrop and Android's back button. */
   onClose: () => void;
-  /** Called after the closing animation. Show a snackbar or present another modal only from here. */
+  /** Called once the sheet is gone. Show a snackbar or present another modal only from here. */
   onHidden?: () => void;
 }
 
@@ -62,13 +62,16 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  // onModalHide precedes iOS's dismissal of the view controller, which would take a newly presented one with it.
+  const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={visible}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={Keyboard.dismiss}
+      {...hiddenHandler}
       animationInTiming={250}
       animationOutTiming={200}
       backdropOpacity={0.45}
