@@ -24,7 +24,7 @@ export function BuildingQrCodeCard({ building }: BuildingQrCodeCardProps): React
           </View>
         }
         title="QR code"
-        subtitle="Print it and hang it above the nameplate. Suppliers scan it to check in and out."
+        subtitle="Print it and hang it above the nameplate."
         maxLineCount={0}
         chevron
       />

@@ -6,7 +6,17 @@ import { radius, spacing, tones, type Tone } from '../../theme';
 import type { JobSummary } from '../../types/api';
 import { formatJobTitle } from '../../utils/jobs';
 import { joinParts } from '../../utils/text';
-import { ActionBar, AppText, Button, DetailHeader, Icon, ScrollScreen, type ButtonAction, type IconName } from '../ui';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  DetailHeader,
+  Icon,
+  ScrollScreen,
+  useAnnouncement,
+  type ButtonAction,
+  type IconName,
+} from '../ui';
 
 const BADGE_SIZE = 72;
 
@@ -40,6 +50,7 @@ export function ScanOutcome({
   children,
 }: ScanOutcomeProps): ReactElement {
   const navigation = useNavigation();
+  useAnnouncement(joinParts(title, figure));
   const backAction = { label: 'Back to job', onPress: navigation.goBack };
   return (
     <ScrollScreen

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { foregroundColors, maxFontScale, typography, type ForegroundColor, type TextVariant } from '../../theme';
 
@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** Gives every digit the same width, for money and time. */
   tabular?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
+  maxFontSizeMultiplier?: number;
 }
 
 const LARGE_VARIANTS: TextVariant[] = ['display', 'figure', 'heading', 'count'];
@@ -19,16 +21,25 @@ export function AppText({
   color = variant === 'secondary' ? 'secondary' : 'default',
   align,
   tabular = false,
+  'aria-live': liveRegion,
+  maxFontSizeMultiplier = LARGE_VARIANTS.includes(variant) ? maxFontScale.fixed : maxFontScale.content,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  // Android applies maxFontSizeMultiplier to the font size but not to the line height.
+  const isLineHeightOverscaled = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+  // iOS shrinks a fitted font to 4 pt when rounding makes the frame a fraction shorter than a fixed line height.
+  const hasNaturalLineHeight = isLineHeightOverscaled || textProps.adjustsFontSizeToFit;
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? maxFontScale.fixed : maxFontScale.content}
+      // Unlike View, Text does not translate aria-live.
+      accessibilityLiveRegion={liveRegion}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: foregroundColors[color], textAlign: align },
         tabular && styles.tabular,
+        hasNaturalLineHeight && styles.naturalLineHeight,
         style,
       ]}
       {...textProps}
@@ -38,4 +49,5 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  naturalLineHeight: { lineHeight: undefined },
 });

@@ -5,6 +5,7 @@ import { layout, radius, spacing, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   info: 'information-circle',
@@ -36,6 +37,7 @@ export function Notice({
   action,
   children,
 }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? (title ?? message) : null);
   return (
     <View style={[styles.notice, prominent && styles.prominent, { backgroundColor: tones[tone].background }]}>
       <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.row}>

@@ -75,7 +75,9 @@ export function PagedList<Item>({
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.primary} />}
+          {query.isFetchingNextPage && (
+            <ActivityIndicator accessible accessibilityLabel="Loading more" color={colors.primary} />
+          )}
           {query.isFetchNextPageError && !query.isFetchingNextPage && (
             <Notice tone="danger" message={query.error?.message} action={{ label: 'Retry', onPress: loadNextPage }} />
           )}
@@ -87,6 +89,8 @@ export function PagedList<Item>({
       contentContainerStyle={[contentStyle, styles.content]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      // Android's default detaches clipped views, which breaks the text selection, text fields and sheets inside them.
+      removeClippedSubviews={false}
     />
   );
 }

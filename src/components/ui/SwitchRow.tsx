@@ -23,7 +23,8 @@ export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowPr
       maxLineCount={0}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not pass aria-label to the native control.
+          accessibilityLabel={title}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
           thumbColor={colors.card}
           {...switchProps}

@@ -47,4 +47,5 @@ export * from './Tag';
 export * from './TextField';
 export * from './TimelineItem';
 export * from './Touchable';
+export * from './useAnnouncement';
 export * from './useRefreshControl';
