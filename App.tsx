@@ -6,7 +6,7 @@ import { RecoveryBoundary } from './src/navigation/RecoveryBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/device/types';
 
-// SessionProvider hides the splash screen once it has restored the session.
+// SessionProvider hides the splash screen once it has restored the session and loaded the icon font.
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {

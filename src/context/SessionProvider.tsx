@@ -1,4 +1,6 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
@@ -16,14 +18,16 @@ interface SessionProviderProps {
 export function SessionProvider({ children }: SessionProviderProps): ReactElement | null {
   const { isRestored, session } = useSessionStore();
   const [signedOutQueryClient] = useState(createQueryClient);
+  const [isIconFontLoaded, iconFontError] = useFonts(Ionicons.font);
+  const isReady = isRestored && (isIconFontLoaded || iconFontError !== null);
   useStartup();
   useJobLinkListener();
 
   useEffect(() => {
-    if (isRestored) {
+    if (isReady) {
       SplashScreen.hide();
     }
-  }, [isRestored]);
+  }, [isReady]);
 
   if (!isRestored) {
     return null;

@@ -1,10 +1,15 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAdmin, buildBuilding, createMemoryServer, HttpError } from '../../dev/memoryServer';
 import { createMemoryServices } from '../../dev/testing/memoryServices';
 import { renderApp, renderTab, stopApp } from '../testing/render';
 
 const CACHE_KEY = `read-cache.${buildAdmin().id}`;
+const UNREVOKED_TOKEN_KEY = 'session.unrevokedToken';
+
+function rejectSession() {
+  throw new HttpError(401, { code: 'invalid_session', message: 'Sign in.' });
+}
 
 async function startWithCachedBuilding() {
   const environment = await renderTab('Buildings', { server: createMemoryServer({ buildings: [buildBuilding()] }) });
@@ -49,11 +54,54 @@ test('sign-out erases the token and the read cache, also offline', async () => {
   expect(await services.cacheStorage.getItem(CACHE_KEY)).toBeNull();
 });
 
+test('an offline sign-out revokes the session when the connection returns', async () => {
+  const { server, services } = await renderApp();
+  act(() => services.connectivity.setOnline(false));
+  await signOut();
+
+  act(() => services.connectivity.setOnline(true));
+
+  await waitFor(async () => expect(await services.secureStorage.getItem(UNREVOKED_TOKEN_KEY)).toBeNull());
+  expect(server.getRequests('POST', '/auth/sign-out')).toMatchObject([{ authorization: 'Bearer session-token' }]);
+});
+
+test('an offline sign-out revokes the session after a restart, which stays signed out', async () => {
+  const { services } = await renderApp();
+  act(() => services.connectivity.setOnline(false));
+  await signOut();
+  await stopApp();
+  services.connectivity.setOnline(true);
+
+  const { server } = await renderApp({ services, signIn: false });
+
+  expect(server.getRequests()).toMatchObject([{ path: '/auth/sign-out', authorization: 'Bearer session-token' }]);
+  expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+});
+
+test('the token of a session that the server has already ended is erased', async () => {
+  const { server, services } = await renderApp();
+  server.addRoute('POST', '/auth/sign-out', rejectSession);
+
+  await signOut();
+
+  await waitFor(async () => expect(await services.secureStorage.getItem(UNREVOKED_TOKEN_KEY)).toBeNull());
+  expect(server.getRequests('POST', '/auth/sign-out')).toHaveLength(1);
+});
+
+test('live updates continue after Android recreates the activity', async () => {
+  const { server, services } = await startWithCachedBuilding();
+  await cleanupAsync();
+  await renderTab('Buildings', { server, services, signIn: false });
+  server.records.buildings = [buildBuilding({ name: 'Palazzo Saffi' })];
+
+  act(() => server.emit({ type: 'change', topics: ['buildings'] }));
+
+  expect(await screen.findByText('Palazzo Saffi')).toBeOnTheScreen();
+});
+
 test('a 401 returns to Sign-in and says why', async () => {
   const server = createMemoryServer();
-  server.addRoute('GET', '/me', () =>
-    Promise.reject(new HttpError(401, { code: 'invalid_session', message: 'Sign in.' })),
-  );
+  server.addRoute('GET', '/me', rejectSession);
 
   const { services } = await renderApp({ server });
 

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { openReadCache } from '../services/api/readCache';
 import type { Services } from '../services/device/types';
 import type { User } from '../types/api';
+import { retryRevocation } from './sessionRevocation';
 import { getSession, useSessionStore } from './sessionStore';
 import { activateUserStores } from './userStore';
 
@@ -39,6 +40,11 @@ async function readCredentials(services: Services): Promise<Credentials | null> 
 
 /** Resumes the stored session without a request, so that the app opens offline. */
 export async function restoreSession(services: Services): Promise<void> {
+  // Android remounts the app in the same JavaScript runtime when it recreates the activity. The screens then already
+  // observe the session's query client, so a second one would leave them without live updates.
+  if (useSessionStore.getState().isRestored) {
+    return;
+  }
   // Credentials can be unreadable, as after a backup is restored on another phone. Signing in replaces them.
   const credentials = await readCredentials(services).catch(() => null);
   if (credentials) {
@@ -49,6 +55,7 @@ export async function restoreSession(services: Services): Promise<void> {
 }
 
 export async function startSession(services: Services, credentials: Credentials): Promise<void> {
+  retryRevocation(services.secureStorage);
   await saveCredentials(services, credentials);
   await activateSession(services, credentials);
 }

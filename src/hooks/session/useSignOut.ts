@@ -1,16 +1,15 @@
 import { useServices } from '../../context/ServicesContext';
-import { signOut } from '../../services/api/generated';
+import { useSession } from '../../context/SessionContext';
 import { endSession } from '../../stores/sessionLifecycle';
-import { useAuthorizationHeaders } from './useAuthorizationHeaders';
+import { revokeSession } from '../../stores/sessionRevocation';
 
 /** Returns a function that signs out at once, with or without a connection. */
 export function useSignOut(): () => void {
   const services = useServices();
-  const headers = useAuthorizationHeaders();
+  const { token } = useSession();
 
   return () => {
-    // If revocation fails, the token still leaves the phone and its session expires unused.
-    signOut({ headers }).catch(() => undefined);
+    void revokeSession(services.secureStorage, token);
     void endSession(services, 'signedOut');
   };
 }

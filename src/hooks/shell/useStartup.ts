@@ -5,9 +5,10 @@ import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { configureApiClient } from '../../services/api/apiClient';
 import { endSession, restoreSession } from '../../stores/sessionLifecycle';
+import { retryRevocation } from '../../stores/sessionRevocation';
 import { getSession } from '../../stores/sessionStore';
 
-/** Connects the API client and TanStack Query to the device, then restores the stored session. */
+/** Connects the API client and TanStack Query to the device, restores the session and completes a sign-out. */
 export function useStartup(): void {
   const services = useServices();
 
@@ -25,5 +26,10 @@ export function useStartup(): void {
       return () => subscription.remove();
     });
     void restoreSession(services);
+  }, [services]);
+
+  useEffect(() => {
+    retryRevocation(services.secureStorage);
+    return onlineManager.subscribe(() => retryRevocation(services.secureStorage));
   }, [services]);
 }

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo'));
 
@@ -48,4 +48,15 @@ test('is offline as soon as the network disconnects', async () => {
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', DISCONNECTED);
 
   expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+test('reads the network state again on return from the background', async () => {
+  const listener = subscribe(200);
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', DISCONNECTED);
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+
+  handleAppState('active');
+
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
 });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { ConnectivityService } from './types';
 
@@ -9,6 +10,12 @@ export function createConnectivity(apiUrl: string): ConnectivityService {
     reachabilityTest: async (response) => response.ok,
     // Android's own check tests the internet, not the server, and fails on a local network.
     useNativeReachability: false,
+  });
+  // A suspended app misses network changes, and a reachability check that was in flight fails on resume.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
   });
 
   return {
