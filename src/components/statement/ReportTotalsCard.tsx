@@ -26,7 +26,7 @@ export function ReportTotalsCard({ job, totals }: ReportTotalsCardProps): ReactE
       <SectionHeader title="From the work report" action={editAction} />
       <KeyValueRow
         label="Labour"
-        detail={scannedSeconds > 0 ? `${formatDuration(scannedSeconds)} scanned on site` : 'No time scanned on site'}
+        detail={scannedSeconds > 0 ? `${formatDuration(scannedSeconds)} scanned on site` : 'No finished visits'}
         value={formatHours(totals.labourHours)}
       />
       {scannedSeconds > 0 && totals.labourHours === 0 && (

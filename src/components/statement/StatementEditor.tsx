@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import type { WorkReport } from '../../hooks/report/useReport';
 import type { StatementMutation } from '../../hooks/statement/useStatementActions';
 import { useStatementForm } from '../../hooks/statement/useStatementForm';
-import { useSubmitBlockers } from '../../hooks/statement/useSubmitBlockers';
+import { useSubmitBlocker } from '../../hooks/statement/useSubmitBlocker';
 import type { Job, StatementDefaults, StatementInput } from '../../types/api';
 import { UnsavedDraftBanner } from '../queue/UnsavedDraftBanner';
 import { ActionBar, Button, FormScreen, Notice } from '../ui';
@@ -34,7 +34,7 @@ export function StatementEditor({
   onSubmitted,
 }: StatementEditorProps): ReactElement {
   const form = useStatementForm(job.id, defaults, report.totals);
-  const blockers = useSubmitBlockers(job);
+  const blocker = useSubmitBlocker(job);
   const [wasSubmitPressed, setWasSubmitPressed] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [reviewed, setReviewed] = useState<ReviewedStatement>();
@@ -52,6 +52,7 @@ export function StatementEditor({
     setReviewed({
       input: {
         reportRevision: report.query.data.revision,
+        previousRevision: job.statement?.revision ?? 0,
         labourRateCents: amounts.labourRateCents,
         extraLines: values.extraLines,
         notes: values.notes.trim() || null,
@@ -65,15 +66,15 @@ export function StatementEditor({
   const footer = (
     <ActionBar
       summary={<LiveTotal totalCents={amounts?.totalCents} />}
-      hint={blockers[0]?.hint}
-      error={form.errors.total ?? fieldsMessage ?? (blockers.length === 0 ? submission.error?.message : null)}
+      hint={blocker?.hint}
+      error={form.errors.total ?? fieldsMessage ?? (blocker ? null : submission.error?.message)}
     >
       <Button
         label="Submit statement"
         icon="paper-plane"
-        disabled={blockers.length > 0}
+        disabled={blocker !== null}
         // Until a refetch ends, the cached revision may be one that the server would refuse.
-        loading={blockers.length === 0 && report.query.isFetching}
+        loading={blocker === null && report.query.isFetching}
         onPress={reviewStatement}
       />
     </ActionBar>
@@ -82,9 +83,7 @@ export function StatementEditor({
   return (
     <FormScreen header={header} banner={form.hasWriteFailed && <UnsavedDraftBanner />} footer={footer}>
       <ReturnNotice comment={job.returnComment} />
-      {blockers.map(({ notice }) => (
-        <Notice key={notice.title} {...notice} />
-      ))}
+      {blocker && <Notice {...blocker.notice} />}
       <ReportTotalsCard job={job} totals={report.totals} />
       <StatementFields form={form} labourHours={report.totals.labourHours} />
       <TaxDisclaimer />

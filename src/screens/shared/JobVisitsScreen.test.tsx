@@ -72,3 +72,12 @@ test('the timer gives way to the auto-close when a cached open visit reaches 14 
   expect(screen.getByText('With no check-out, the visit ended on 5 Jan, 22:15.')).toBeOnTheScreen();
   expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
 });
+
+test('a cached open visit older than 14 hours is listed as auto-closed', async () => {
+  const job = buildJob();
+
+  await renderVisits(buildSupplier(), job, [buildOpenVisit(job, { checkInAt: '2027-01-04T07:15:00Z' })]);
+
+  expect(await screen.findByLabelText('Check-out: 22:15')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Duration: 14 h')).toBeOnTheScreen();
+});

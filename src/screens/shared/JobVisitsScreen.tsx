@@ -7,14 +7,17 @@ import { OnSiteCard } from '../../components/visit/OnSiteCard';
 import { VisitCard } from '../../components/visit/VisitCard';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
+import { useNow } from '../../hooks/useNow';
 import { useJobVisits } from '../../hooks/visit/useVisits';
 import type { RootStackScreenProps } from '../../navigation/types';
+import { applyAutoClose } from '../../utils/visits';
 
 export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'JobVisits'>): ReactElement {
   const { jobId } = route.params;
   const isSupplier = useCurrentUser().role === 'supplier';
   const { query: jobQuery, job } = useJobPreview(jobId);
   const { query, items } = useJobVisits(jobId);
+  const now = useNow();
 
   const summary = job && items.length > 0 && (
     <>
@@ -29,7 +32,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}
         getKey={(visit) => visit.id}
-        renderItem={(visit) => <VisitCard visit={visit} />}
+        renderItem={(visit) => <VisitCard visit={applyAutoClose(visit, now)} />}
         header={summary}
         empty={
           <EmptyState

@@ -128,6 +128,7 @@ test('submits the report revision, rate, extra lines and notes, and opens the st
   expect(getSubmittedBodies(server)).toEqual([
     {
       reportRevision: 2,
+      previousRevision: 0,
       labourRateCents: 4000,
       extraLines: [{ description: 'Agreed discount', amountCents: -750 }],
       notes: 'Tested under pressure.',

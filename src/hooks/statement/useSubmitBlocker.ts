@@ -39,14 +39,16 @@ function getQueueBlocker(count: PendingCount, itemName: string, action: NoticePr
   };
 }
 
-/** Returns every reason why the job's statement cannot be submitted now, each with its remedy. */
-export function useSubmitBlockers({ id: jobId, onSiteSince }: JobSummary): SubmitBlocker[] {
+/** Returns the first reason why the job's statement cannot be submitted now, with its remedy, or null. */
+export function useSubmitBlocker({ id: jobId, onSiteSince }: JobSummary): SubmitBlocker | null {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { report, updates } = usePendingCounts(jobId);
-  const blockers = isOnline ? [] : [OFFLINE_BLOCKER];
+  if (!isOnline) {
+    return OFFLINE_BLOCKER;
+  }
   if (onSiteSince) {
-    blockers.push({
+    return {
       hint: 'Check out to submit the statement.',
       notice: {
         tone: 'warning',
@@ -59,15 +61,15 @@ export function useSubmitBlockers({ id: jobId, onSiteSince }: JobSummary): Submi
           onPress: () => navigation.navigate('Scanner', { jobId }),
         },
       },
-    });
+    };
   }
   if (report.totalCount > 0) {
     const action = { label: 'Open work report', onPress: () => navigation.navigate('WorkReport', { jobId }) };
-    blockers.push(getQueueBlocker(report, 'report line', action));
+    return getQueueBlocker(report, 'report line', action);
   }
   if (updates.totalCount > 0) {
     const action = { label: 'Open updates', onPress: () => navigation.navigate('Updates', { jobId }) };
-    blockers.push(getQueueBlocker(updates, 'update', action));
+    return getQueueBlocker(updates, 'update', action);
   }
-  return blockers;
+  return null;
 }
