@@ -107,3 +107,10 @@ test('Close job shows the total before it approves the statement', async () => {
   expect(within(sheet).getByText('€137.50')).toBeOnTheScreen();
   expect(server.getRequests('POST', '/jobs/{id}/statement/approve')).toEqual([]);
 });
+
+test('a declined job that still needs a supplier offers no job report', async () => {
+  await renderJob(buildJob({ status: 'declined', declineReason: 'Too far away', closedAt: CREATED_AT }));
+
+  expect(screen.getByText('Offer declined')).toBeOnTheScreen();
+  expect(screen.queryByText('Job report')).toBeNull();
+});

@@ -80,7 +80,7 @@ export function AdminJobDetailScreen({ navigation, route }: RootStackScreenProps
         {job.adminNotes !== null && <IconText icon="document-text-outline" text={job.adminNotes} />}
       </DamageCard>
       {job.acceptedAt !== null && <JobSectionRows job={job} totals={job} />}
-      {job.acceptedAt === null && job.closedAt !== null && (
+      {job.acceptedAt === null && job.status === 'cancelled' && (
         <Card>
           <JobReportRow job={job} />
         </Card>

@@ -72,7 +72,7 @@ function SupplierDetail({ link, query, onRemove }: SupplierDetailProps): ReactEl
       <JobHistoryList
         filters={{ supplierId }}
         header={overview}
-        emptyMessage="Jobs that you send to this supplier will appear here."
+        emptyMessage="A job appears here unless it has moved to another supplier."
       />
     </Screen>
   );
