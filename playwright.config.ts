@@ -13,7 +13,7 @@ export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser, an API process and a Celery worker.
-  workers: '50%',
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
