@@ -38,6 +38,16 @@ test('a write that finishes after an account switch goes to the user who started
   expect(useDraftStore.getStore().getState()).toEqual({ text: 'Late write' });
 });
 
+test('state that could not be read is not overwritten', async () => {
+  const storage = await saveDraft('marco', 'Burst pipe');
+  const unreadableStorage = { ...storage, getItem: () => Promise.reject(new Error('I/O error')) };
+  const store = await useDraftStore.load('marco', unreadableStorage);
+
+  await expect(store.setState({ text: 'New text' })).rejects.toThrow('reading it failed');
+
+  expect((await useDraftStore.load('marco', storage)).getState()).toEqual({ text: 'Burst pipe' });
+});
+
 test('state of an older format version is migrated', async () => {
   const storage = await saveDraft('marco', 'Burst pipe');
   const useNewDraftStore = createUserStore(

@@ -26,6 +26,23 @@ export interface UserStore<State> {
 
 const activators: ((userId: string, storage: KeyValueStorage) => Promise<void>)[] = [];
 
+/** Refuses writes after a failed read, which would replace the unread value with the initial state. */
+function protectUnreadValue(storage: KeyValueStorage): KeyValueStorage {
+  let hasReadFailed = false;
+  return {
+    getItem: (key) =>
+      storage.getItem(key).catch((error: unknown) => {
+        hasReadFailed = true;
+        throw error;
+      }),
+    removeItem: (key) => storage.removeItem(key),
+    setItem: (key, value) =>
+      hasReadFailed
+        ? Promise.reject(new Error(`Key "${key}" is not written because reading it failed.`))
+        : storage.setItem(key, value),
+  };
+}
+
 /**
  * Defines a zustand store with one persisted instance per user, which survives restart and sign-out.
  * Call it at module level: every store is hydrated before the first signed-in render.
@@ -60,7 +77,7 @@ export function createUserStore<State, Persisted = State>(
       persist(initializer, {
         ...persistOptions,
         name: `${name}.${userId}`,
-        storage: createJSONStorage<Persisted>(() => observeWrites(storage)),
+        storage: createJSONStorage<Persisted>(() => observeWrites(protectUnreadValue(storage))),
         skipHydration: true,
       }),
     );
