@@ -10,7 +10,10 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual<typeof import('./Modal')>('./Modal').Modal,
 }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

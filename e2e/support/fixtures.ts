@@ -124,7 +124,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     const uncaughtErrors: string[] = [];
 
     await provide(async (account, { isCameraAllowed = true, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
+      // On a busy machine a sliding sheet can move between press and release, which loses the tap.
+      const context = await browser.newContext({ ...contextOptions, reducedMotion: 'reduce' });
       phoneContexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
       // Granting a list denies every permission that is not in it.

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, spacing } from '../../theme';
@@ -62,6 +63,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
   // onModalHide precedes iOS's dismissal of the view controller, which would take a newly presented one with it.
   const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
@@ -72,6 +74,8 @@ export function BottomSheet({
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
       {...hiddenHandler}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={250}
       animationOutTiming={200}
       backdropOpacity={0.45}
