@@ -9,7 +9,8 @@ export interface ConfirmSheetProps extends SheetProps {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null leaves out the button, for a sheet that needs the room. */
+  cancelLabel?: string | null;
   onConfirm: () => void;
   destructive?: boolean;
   loading?: boolean;
@@ -44,7 +45,7 @@ export function ConfirmSheet({
             disabled={confirmDisabled}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="text" onPress={sheetProps.onClose} />
+          {cancelLabel !== null && <Button label={cancelLabel} variant="text" onPress={sheetProps.onClose} />}
         </>
       }
     >

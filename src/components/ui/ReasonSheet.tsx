@@ -1,11 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from './AppText';
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
 import { Chip, ChipRow } from './Chip';
-import type { ConfirmSheetProps } from './ConfirmSheet';
-import { Notice } from './Notice';
+import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 import { TextField } from './TextField';
 
 const MAX_REASON_LENGTH = 1000;
@@ -25,15 +21,10 @@ interface ReasonSheetProps extends Omit<
 
 /** Asks for a reason. What was entered survives closing the sheet and a failed confirmation. */
 export function ReasonSheet({
-  message,
   presets,
   fieldLabel = 'Reason',
   required = false,
-  confirmLabel,
   onConfirm,
-  destructive = false,
-  loading,
-  error,
   ...sheetProps
 }: ReasonSheetProps): ReactElement {
   const [selectedPreset, setSelectedPreset] = useState<string>();
@@ -42,26 +33,12 @@ export function ReasonSheet({
   const isMissing = required && reason === '';
   const excessLength = reason.length - MAX_REASON_LENGTH;
   return (
-    <BottomSheet
+    <ConfirmSheet
       {...sheetProps}
-      footer={
-        <>
-          {error ? <Notice tone="danger" message={error} /> : null}
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            loading={loading}
-            disabled={isMissing || excessLength > 0}
-            onPress={() => onConfirm(reason)}
-          />
-        </>
-      }
+      cancelLabel={null}
+      confirmDisabled={isMissing || excessLength > 0}
+      onConfirm={() => onConfirm(reason)}
     >
-      {message ? (
-        <AppText variant="callout" color="secondary">
-          {message}
-        </AppText>
-      ) : null}
       <ChipRow wrap>
         {presets.map((preset) => (
           <Chip
@@ -81,6 +58,6 @@ export function ReasonSheet({
         value={text}
         onChangeText={setText}
       />
-    </BottomSheet>
+    </ConfirmSheet>
   );
 }
