@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useSession } from '../../context/SessionContext';
 import { startQueueSender } from '../../stores/queue/queueSender';
+import { removeQueuedDrafts } from '../../stores/updateDraftStore';
 import { cacheAcknowledgement } from './cacheAcknowledgement';
 import { useQueue } from './useQueue';
 
@@ -13,6 +14,7 @@ export function useQueueSender(): void {
   const { token } = useSession();
 
   useEffect(() => {
+    removeQueuedDrafts(queue.store.getState().items);
     const sender = startQueueSender({
       queue,
       token,

@@ -51,7 +51,7 @@ export function useUpdateDraft(jobId: string): UpdateDraftEditor {
 
   function changeDraft(changes: Partial<UpdateDraft>): void {
     store.setState(({ draftsByJobId }) => ({
-      draftsByJobId: { ...draftsByJobId, [jobId]: { ...getDraft(), ...changes } },
+      draftsByJobId: { ...draftsByJobId, [jobId]: { ...getDraft(), ...changes, updateId: randomUUID() } },
     }));
   }
 
@@ -87,8 +87,9 @@ export function useUpdateDraft(jobId: string): UpdateDraftEditor {
       void removeAttachmentFiles(files, attachments);
     },
     async postDraft({ status, note }) {
-      const update = { status, note: note.trim() || null, attachments: getDraft().attachments };
-      await submitWrite({ type: 'postUpdate', jobId, targetId: randomUUID(), update });
+      const { updateId = randomUUID(), attachments } = getDraft();
+      const update = { status, note: note.trim() || null, attachments };
+      await submitWrite({ type: 'postUpdate', jobId, targetId: updateId, update });
       clearDraft();
     },
   };

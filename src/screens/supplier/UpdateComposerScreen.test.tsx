@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildEditableJob, buildSupplier, createMemoryServer } from '../../../dev/memoryServer';
 import { pressButton, pressControl } from '../../testing/controls';
@@ -85,6 +85,26 @@ test('the draft is restored after a restart', async () => {
 
   expect(await findNoteField()).toHaveDisplayValue('Half written');
   expect(screen.getByRole('button', { name: 'Open Order.pdf' })).toBeOnTheScreen();
+});
+
+test('a draft that was queued but is still in storage is gone after a restart', async () => {
+  const { server, services } = await renderComposer();
+  const draftKey = `update-drafts.${server.records.user.id}`;
+  act(() => services.connectivity.setOnline(false));
+  await userEvent.paste(await findNoteField(), 'Already queued');
+  const storedDraft = await services.durableStorage.getItem(draftKey);
+  await pressButton('Post update');
+  await stopApp();
+  await services.durableStorage.setItem(draftKey, storedDraft);
+
+  await renderScreen(
+    'Updates',
+    { jobId: job.id },
+    { server, services: { ...services, durableStorage: { ...services.durableStorage } } },
+  );
+
+  expect(await screen.findByText('Already queued')).toBeOnTheScreen();
+  expect(await services.durableStorage.getItem(draftKey)).not.toContain('Already queued');
 });
 
 test('discarding the draft removes its files from the phone', async () => {
