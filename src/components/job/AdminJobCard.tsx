@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useNow } from '../../hooks/useNow';
+import { useJobAutoClose } from '../../hooks/visit/useJobAutoClose';
 import type { JobSummary } from '../../types/api';
 import { needsAnotherSupplier } from '../../utils/jobs';
 import { Tag } from '../ui';
@@ -14,7 +15,8 @@ interface AdminJobCardProps {
   hidesBuilding?: boolean;
 }
 
-export function AdminJobCard({ job, hidesBuilding }: AdminJobCardProps): ReactElement {
+export function AdminJobCard({ job: cachedJob, hidesBuilding }: AdminJobCardProps): ReactElement {
+  const job = useJobAutoClose(cachedJob);
   const now = useNow();
   return (
     <JobCard

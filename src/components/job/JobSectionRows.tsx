@@ -5,6 +5,7 @@ import { useJob } from '../../hooks/job/useJob';
 import type { PendingCount, PendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useJobAutoClose } from '../../hooks/visit/useJobAutoClose';
 import type { Tone } from '../../theme';
 import type { Job, JobDuvri, JobSummary, StatementState } from '../../types/api';
 import { PendingTag } from '../queue/PendingTag';
@@ -45,7 +46,7 @@ export function JobSectionRows({ job, totals, pendingCounts }: JobSectionRowsPro
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isSupplier = useCurrentUser().role === 'supplier';
-  const { data: detail } = useJob(job.id);
+  const detail = useJobAutoClose(useJob(job.id).data);
   const params = { jobId: job.id };
   const canSubmit = job.allowedActions.includes('submit_statement');
   const hasStatement = detail?.statement !== null;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { usePendingCounts } from '../../hooks/queue/usePendingCounts';
 import { useNow } from '../../hooks/useNow';
+import { useJobAutoClose } from '../../hooks/visit/useJobAutoClose';
 import type { JobSummary } from '../../types/api';
 import { PendingTag } from '../queue/PendingTag';
 import { getSupplierActivity } from './jobActivity';
@@ -12,7 +13,8 @@ interface SupplierJobCardProps {
   job: JobSummary;
 }
 
-export function SupplierJobCard({ job }: SupplierJobCardProps): ReactElement {
+export function SupplierJobCard({ job: cachedJob }: SupplierJobCardProps): ReactElement {
+  const job = useJobAutoClose(cachedJob);
   const now = useNow();
   const pendingCounts = usePendingCounts(job.id);
   return (

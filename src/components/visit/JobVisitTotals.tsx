@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
-import type { VisitTotals } from '../../types/api';
+import type { JobWithVisits } from '../../utils/autoClose';
 import { formatDuration } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
 import { AppText, GradientCard } from '../ui';
 
 interface JobVisitTotalsProps {
-  totals: VisitTotals;
-  /** The open visit is part of `totals.count` but not of `totals.totalSeconds`. */
-  hasOpenVisit: boolean;
+  job: JobWithVisits;
 }
 
-export function JobVisitTotals({ totals, hasOpenVisit }: JobVisitTotalsProps): ReactElement | null {
-  const finishedCount = totals.count - Number(hasOpenVisit);
-  if (finishedCount === 0) {
+export function JobVisitTotals({ job }: JobVisitTotalsProps): ReactElement | null {
+  const { visits: totals, onSiteSince } = job;
+  // The open visit is part of `totals.count` but not of `totals.totalSeconds`.
+  const finishedCount = (totals?.count ?? 0) - Number(onSiteSince !== null);
+  if (!totals || finishedCount === 0) {
     return null;
   }
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useVisitTimer } from '../../hooks/visit/useVisitTimer';
 import { layout, radius, spacing, tones } from '../../theme';
+import { AUTO_CLOSE_HOURS, getAutoCloseTime } from '../../utils/autoClose';
 import { formatDateTime, formatTimestamp } from '../../utils/dates';
-import { AUTO_CLOSE_HOURS, getAutoCloseTime } from '../../utils/visits';
 import { AppText, Icon, Notice } from '../ui';
 
 interface OnSiteCardProps {

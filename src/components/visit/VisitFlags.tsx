@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Visit } from '../../types/api';
-import { AUTO_CLOSE_HOURS } from '../../utils/visits';
+import { AUTO_CLOSE_HOURS } from '../../utils/autoClose';
 import { Tag, TagRow, type TagProps } from '../ui';
 
 interface VisitFlag extends TagProps {

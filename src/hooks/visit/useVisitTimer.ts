@@ -1,5 +1,5 @@
+import { isPastAutoClose } from '../../utils/autoClose';
 import { formatTimer, getElapsedSeconds } from '../../utils/dates';
-import { getAutoCloseTime } from '../../utils/visits';
 import { useNow } from '../useNow';
 
 const TICK_INTERVAL_MS = 1000;
@@ -10,5 +10,5 @@ const TICK_INTERVAL_MS = 1000;
  */
 export function useVisitTimer(checkInAt: string): string | null {
   const now = useNow(TICK_INTERVAL_MS);
-  return now > getAutoCloseTime(checkInAt) ? null : formatTimer(getElapsedSeconds(checkInAt, now));
+  return isPastAutoClose(checkInAt, now) ? null : formatTimer(getElapsedSeconds(checkInAt, now));
 }

@@ -2,7 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getOpenVisit, listVisits } from '../../services/api/generated';
 import type { JobSummary, ScanAction, Visit } from '../../types/api';
+import { isPastAutoClose } from '../../utils/autoClose';
 import { queryKeys } from '../queryKeys';
+import { useIsOnline } from '../useIsOnline';
+import { useNow } from '../useNow';
 import { usePagedList, type PagedListResult } from '../usePagedList';
 
 /** Lists a job's visits, newest first. */
@@ -24,6 +27,13 @@ export function useOpenVisit(): UseQueryResult<Visit | null> {
 /** Returns what a scan from `job` does: it closes an open visit in the same building, whichever job that belongs to. */
 export function useScanAction(job: JobSummary): ScanAction {
   const { data: openVisit } = useOpenVisit();
-  const isOnSite = openVisit === undefined ? job.onSiteSince !== null : openVisit?.buildingId === job.buildingId;
-  return isOnSite ? 'check_out' : 'check_in';
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const buildingVisit = openVisit?.buildingId === job.buildingId ? openVisit : null;
+  const checkInAt = openVisit === undefined ? job.onSiteSince : buildingVisit?.checkInAt;
+  if (!checkInAt) {
+    return 'check_in';
+  }
+  // Online, the server's clock decides: a phone with a wrong date must still be able to check out.
+  return !isOnline && isPastAutoClose(checkInAt, now) ? 'check_in' : 'check_out';
 }

@@ -94,6 +94,15 @@ test('a check-out replaces an arrival estimate that is still in the future', asy
   expect(await screen.findByText('Idraulica Ferri checked out just now')).toBeOnTheScreen();
 });
 
+test('offline, the card of a visit older than 14 hours reports the automatic check-out', async () => {
+  const { services } = await renderJobsTab({ jobs: [onSiteJob] });
+  await screen.findByText(/^Idraulica Ferri, since/);
+
+  act(() => services.connectivity.setOnline(false));
+
+  expect(screen.getByText(/^Idraulica Ferri was checked out automatically/)).toBeOnTheScreen();
+});
+
 test('a live event updates the card', async () => {
   const { server } = await renderJobsTab({ jobs: [offeredJob] });
   await screen.findByText(/^Sent to Idraulica Ferri/);

@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../hooks/session/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useJobVisits } from '../../hooks/visit/useVisits';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { applyAutoClose } from '../../utils/visits';
+import { applyJobAutoClose, applyVisitAutoClose } from '../../utils/autoClose';
 
 export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'JobVisits'>): ReactElement {
   const { jobId } = route.params;
@@ -22,7 +22,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
   const summary = job && items.length > 0 && (
     <>
       {job.onSiteSince !== null && <OnSiteCard since={job.onSiteSince} />}
-      {job.visits && <JobVisitTotals totals={job.visits} hasOpenVisit={job.onSiteSince !== null} />}
+      <JobVisitTotals job={applyJobAutoClose(job, now)} />
     </>
   );
 
@@ -32,7 +32,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}
         getKey={(visit) => visit.id}
-        renderItem={(visit) => <VisitCard visit={applyAutoClose(visit, now)} />}
+        renderItem={(visit) => <VisitCard visit={applyVisitAutoClose(visit, now)} />}
         header={summary}
         empty={
           <EmptyState

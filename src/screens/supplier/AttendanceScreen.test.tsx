@@ -115,3 +115,12 @@ test('the banner of a cached open visit older than 14 hours says that it was aut
 
   expect(await screen.findByRole('button', { name: 'Visit auto-closed at Condominio Aurora' })).toBeOnTheScreen();
 });
+
+test('a cached open visit older than 14 hours counts as auto-closed in the total', async () => {
+  jest.setSystemTime(new Date('2027-01-10T22:00:01Z'));
+
+  await renderAttendance();
+
+  expect(await screen.findByLabelText('Monthly total: 30 h 26 min')).toBeOnTheScreen();
+  expect(screen.queryByText('On site')).not.toBeOnTheScreen();
+});

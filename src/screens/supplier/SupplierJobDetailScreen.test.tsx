@@ -180,6 +180,38 @@ describe('an active job', () => {
     expect(screen.getByRole('button', { name: 'Scan to check out' })).toBeOnTheScreen();
   });
 
+  describe('with a cached open visit older than 14 hours', () => {
+    function renderOverdueVisit() {
+      const job = buildActiveJob({
+        onSiteSince: CREATED_AT,
+        visits: { count: 1, totalSeconds: 0, autoClosedCount: 0 },
+      });
+      return renderJob(job, [buildOpenVisit(job, { checkInAt: CREATED_AT })]);
+    }
+
+    test('offers to check in while offline', async () => {
+      const { services } = await renderOverdueVisit();
+
+      act(() => services.connectivity.setOnline(false));
+
+      expect(screen.getByRole('button', { name: 'Scan to check in' })).toBeOnTheScreen();
+    });
+
+    test('counts it as auto-closed while offline', async () => {
+      const { services } = await renderOverdueVisit();
+
+      act(() => services.connectivity.setOnline(false));
+
+      expect(screen.getByText('1 visit · 14 h · 1 auto-closed')).toBeOnTheScreen();
+    });
+
+    test('offers to check out while the server says that it is open', async () => {
+      await renderOverdueVisit();
+
+      expect(screen.getByRole('button', { name: 'Scan to check out' })).toBeOnTheScreen();
+    });
+  });
+
   test('shows the comment of a returned statement', async () => {
     await renderJob(buildActiveJob({ returnComment: 'Please list the cable by the metre.' }));
 
