@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import URL, Executable, NullPool, Row, make_url, text
+from sqlalchemy import URL, Executable, NullPool, Row, Text, bindparam, func, make_url, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
 from portone.core.clock import Clock
@@ -22,6 +22,7 @@ SERVER_SETTINGS = {
     "tcp_keepalives_interval": "10",
     "tcp_keepalives_count": "3",
 }
+ACQUIRE_ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name", type_=Text), 0)))
 
 
 def build_database_url(database_url: str, driver_name: str) -> URL:
@@ -93,6 +94,11 @@ async def begin_read(engine: AsyncEngine, clock: Clock) -> AsyncIterator[Transac
     async with engine.connect() as connection:
         await connection.execution_options(isolation_level="AUTOCOMMIT")
         yield Transaction(connection, clock.get_time())
+
+
+async def acquire_advisory_lock(transaction: Transaction, name: str) -> None:
+    """Lock `name` until `transaction` ends, for a resource that may have no row to lock."""
+    await transaction.execute(ACQUIRE_ADVISORY_LOCK, {"name": name})
 
 
 @asynccontextmanager

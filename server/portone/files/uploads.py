@@ -7,16 +7,16 @@ from urllib.parse import unquote
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
-from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import func, insert, select, update
 
 from portone.accounts.models import Role
 from portone.accounts.sessions import Caller
 from portone.core.body_limit import BodyLimit
-from portone.core.database import Transaction
+from portone.core.database import Record, Transaction
 from portone.core.errors import ConflictError, ForbiddenError, InvalidInputError, RateLimitError, TooLargeError
 from portone.core.runtime import Runtime
 from portone.core.schemas import MAX_NAME_LENGTH
+from portone.files.locks import lock_file_key
 from portone.files.models import FileKind, FileModel
 from portone.files.pdfs import check_pdf
 from portone.files.photos import prepare_photo
@@ -35,6 +35,7 @@ UPLOAD_BODY_LIMIT = BodyLimit(
 
 # A decoded photo takes about 12 MB, so only a few are inspected at once.
 INSPECTION_LIMITER = CapacityLimiter(2)
+FILE_COLUMNS = (*FileModel.__table__.columns, FileModel.key.label("file_key"))
 
 
 @dataclass(frozen=True)
@@ -50,31 +51,39 @@ async def store_upload(runtime: Runtime, caller: Caller, form: UploadForm) -> At
     check_upload(caller, form)
     file = await to_thread.run_sync(inspect_file, form.kind, form.file.file, limiter=INSPECTION_LIMITER)
     async with runtime.begin_transaction() as transaction:
-        # A simultaneous replay waits on this row until the content is stored.
-        is_new = await transaction.has_rows(
-            insert(FileModel)
-            .values(
-                key=form.id,
-                owner_id=caller.id,
-                kind=form.kind,
-                file_name=get_file_name(form),
-                mime=file.mime,
-                size_bytes=file.size_bytes,
-                sha256=file.sha256,
-                created_at=transaction.now,
-            )
-            .on_conflict_do_nothing()
-            .returning(FileModel.key)
-        )
-        if is_new:
+        await lock_file_key(transaction, form.id)
+        stored = await renew_file(transaction, form.id)
+        if stored is None:
+            stored = await insert_file(transaction, caller.id, form, file)
             await check_daily_volume(transaction, caller.id)
             await to_thread.run_sync(save_contents, runtime.services.file_storage, form.id, file)
-        stored = await transaction.fetch_one(
-            select(FileModel, FileModel.key.label("file_key")).where(FileModel.key == form.id)
-        )
-    if (stored.owner_id, stored.kind, stored.sha256) != (caller.id, form.kind, file.sha256):
-        raise ConflictError("id_taken", "This file could not be saved. Add it again.", field="id")
+        elif (stored.owner_id, stored.kind, stored.sha256) != (caller.id, form.kind, file.sha256):
+            raise ConflictError("id_taken", "This file could not be saved. Add it again.", field="id")
     return Attachment.model_validate(stored)
+
+
+async def renew_file(transaction: Transaction, file_key: UUID) -> Record | None:
+    """Restart the lifetime of `file_key`, if it exists, so that the clean-up task spares a repeated upload."""
+    return await transaction.fetch_optional(
+        update(FileModel).where(FileModel.key == file_key).values(created_at=transaction.now).returning(*FILE_COLUMNS)
+    )
+
+
+async def insert_file(transaction: Transaction, owner_id: UUID, form: UploadForm, file: InspectedFile) -> Record:
+    return await transaction.fetch_one(
+        insert(FileModel)
+        .values(
+            key=form.id,
+            owner_id=owner_id,
+            kind=form.kind,
+            file_name=get_file_name(form),
+            mime=file.mime,
+            size_bytes=file.size_bytes,
+            sha256=file.sha256,
+            created_at=transaction.now,
+        )
+        .returning(*FILE_COLUMNS)
+    )
 
 
 def check_upload(caller: Caller, form: UploadForm) -> None:

@@ -8,7 +8,7 @@ from portone.accounts.emails import normalize_email
 from portone.accounts.locks import lock_user
 from portone.accounts.models import Role, UserModel
 from portone.accounts.sessions import Context
-from portone.core.database import Record, Transaction
+from portone.core.database import Record, Transaction, acquire_advisory_lock
 from portone.core.errors import ConflictError, RateLimitError
 from portone.events.publisher import publish_change
 from portone.events.schemas import Topic
@@ -78,7 +78,7 @@ async def accept_invitations(transaction: Transaction, supplier_id: UUID, email:
 
 async def lock_email(transaction: Transaction, normalized_email: str) -> None:
     """Serialize an invitation with the same address's registration; otherwise each could miss the other."""
-    await transaction.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(normalized_email, 0))))
+    await acquire_advisory_lock(transaction, normalized_email)
 
 
 async def record_invitation(context: Context) -> None:
