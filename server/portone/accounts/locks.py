@@ -16,6 +16,6 @@ async def lock_user(transaction: Transaction, user_id: UUID) -> Record:
     """Lock the user's row and return its `display_name` and `company`.
 
     An administrator's lock serializes new offers and changes to buildings and links; a supplier's serializes scans.
-    To prevent deadlocks, a transaction takes it before it locks any job, and locks several jobs in ID order.
+    To prevent deadlocks, a transaction locks an administrator first, then suppliers, then jobs in ID order.
     """
     return await transaction.fetch_one(LOCK_USER, {"user_id": user_id})

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select, update
 
-from portone.accounts.locks import lock_user
 from portone.accounts.sessions import Context
 from portone.core.database import Record, Transaction
 from portone.core.errors import NotFoundError
@@ -29,12 +28,6 @@ async def lock_job(context: Context, job_id: UUID) -> Record:
     if job is None:
         raise NotFoundError("job")
     return job
-
-
-async def lock_job_for_dispatch(transaction: Transaction, job: Record) -> Record:
-    """Lock the administrator of `job` and then the job, for a change that may create the chain's next offer."""
-    await lock_user(transaction, job.admin_id)
-    return await transaction.fetch_one(LOCK_JOB, {"job_id": job.id, "user_id": job.admin_id})
 
 
 async def update_job(transaction: Transaction, job: Record, **values: object) -> Record:

@@ -1,4 +1,4 @@
-"""Creates offers: the first of a chain and each one that replaces it. The caller holds the administrator's lock."""
+"""Creates offers: the first of a chain and each one that replaces it."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -17,7 +17,7 @@ from portone.core.errors import ConflictError, InvalidInputError, NotFoundError
 from portone.core.sql import NOW
 from portone.files.attachments import attach_files, check_attachable_files, copy_offer_photos
 from portone.files.models import FileKind
-from portone.jobs.access import update_job
+from portone.jobs.access import LOCK_JOB, update_job
 from portone.jobs.events import record_job_event
 from portone.jobs.messages import build_offer_messages
 from portone.jobs.models import JOB_COLUMNS, JobEventKind, JobModel, JobStatus, Urgency
@@ -42,10 +42,11 @@ SELECT_REPLAY_AND_NEXT_NUMBER = select(
     select(JobModel.admin_id).where(JobModel.id == bindparam("job_id")).scalar_subquery().label("existing_admin_id"),
     (func.coalesce(func.max(JobModel.number), 0) + 1).label("next_number"),
 ).where(JobModel.admin_id == bindparam("user_id"))
-SELECT_LINKED_SUPPLIERS = (
+LOCK_LINKED_SUPPLIERS = (
     select(UserModel.id, UserModel.display_name, UserModel.company)
     .join(LinkModel, LinkModel.supplier_id == UserModel.id)
     .where(LinkModel.admin_id == bindparam("user_id"), UserModel.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    .with_for_update(read=True, of=UserModel)
 )
 MARK_BUILDING_USED = (
     update(BuildingModel)
@@ -73,7 +74,7 @@ async def create_job(context: Context, job_input: JobInput) -> None:
     supplier_ids = [job_input.supplier_id, *job_input.fallback_supplier_ids]
     if len(set(supplier_ids)) < len(supplier_ids):
         raise InvalidInputError("invalid_input", "Choose each supplier only once.", field="fallbackSupplierIds")
-    suppliers = await get_linked_suppliers(context, admin_id, supplier_ids)
+    suppliers = await lock_linked_suppliers(context, admin_id, supplier_ids)
     if len(suppliers) < len(supplier_ids):
         raise NotFoundError("supplier")
     await check_attachable_files(context, job_input.file_keys, {FileKind.PHOTO})
@@ -90,10 +91,26 @@ async def create_job(context: Context, job_input: JobInput) -> None:
     await attach_files(context, job_input.file_keys, job.id)
 
 
+async def lock_job_for_dispatch(
+    transaction: Transaction, job: Record, chosen_supplier_id: UUID | None = None
+) -> tuple[Record, list[Record]]:
+    """Take the locks of a change that may create the chain's next offer.
+
+    Return the current row of `job`, and the linked suppliers among `chosen_supplier_id` and the backups, in that order.
+    """
+    await lock_user(transaction, job.admin_id)
+    chosen_ids = [chosen_supplier_id] if chosen_supplier_id else []
+    suppliers = await lock_linked_suppliers(transaction, job.admin_id, [*chosen_ids, *job.fallback_supplier_ids])
+    return await transaction.fetch_one(LOCK_JOB, {"job_id": job.id, "user_id": job.admin_id}), suppliers
+
+
 async def create_next_offer(
     transaction: Transaction, previous_job: Record, suppliers: Sequence[Record], job_id: UUID | None = None
 ) -> Record:
-    """Offer the finished `previous_job` to `suppliers[0]`, with the other `suppliers` as backups."""
+    """Offer the finished `previous_job` to `suppliers[0]`, with the other `suppliers` as backups.
+
+    The caller holds the locks of `lock_job_for_dispatch`.
+    """
     await update_job(transaction, previous_job, is_latest=False)
     admin = await lock_user(transaction, previous_job.admin_id)
     values = {
@@ -107,9 +124,12 @@ async def create_next_offer(
     return job
 
 
-async def get_linked_suppliers(transaction: Transaction, admin_id: UUID, supplier_ids: list[UUID]) -> list[Record]:
-    """Return those of `supplier_ids` that have an active link to `admin_id`, in the given order."""
-    rows = await transaction.fetch_all(SELECT_LINKED_SUPPLIERS, {"user_id": admin_id, "ids": supplier_ids})
+async def lock_linked_suppliers(transaction: Transaction, admin_id: UUID, supplier_ids: list[UUID]) -> list[Record]:
+    """Return those of `supplier_ids` that have an active link to `admin_id`, in the given order.
+
+    The shared lock makes a rename either precede the offer, which copies the name, or wait and update its job.
+    """
+    rows = await transaction.fetch_all(LOCK_LINKED_SUPPLIERS, {"user_id": admin_id, "ids": supplier_ids})
     return sorted(rows, key=lambda row: supplier_ids.index(row.id))
 
 

@@ -11,10 +11,10 @@ from portone.core.errors import ConflictError, NotFoundError
 from portone.events.publisher import publish_change
 from portone.events.schemas import Topic
 from portone.jobs import messages
-from portone.jobs.access import get_job_row, lock_job, lock_job_for_dispatch, update_job
+from portone.jobs.access import get_job_row, lock_job, update_job
 from portone.jobs.events import record_job_event
 from portone.jobs.models import OPEN_STATUSES, CancelCause, JobEventKind, JobModel, JobStatus
-from portone.jobs.offers import JobIdTakenError, create_next_offer, get_linked_suppliers
+from portone.jobs.offers import JobIdTakenError, create_next_offer, lock_job_for_dispatch
 from portone.jobs.schemas import ReassignInput
 from portone.jobs.transitions import JobAction, check_transition
 from portone.visits.closing import close_visit_of_cancelled_job
@@ -61,7 +61,7 @@ async def set_arrival(context: Context, job_id: UUID, arrival_minutes: int | Non
 
 
 async def decline_job(context: Context, job_id: UUID, reason: str) -> None:
-    job = await lock_job_for_dispatch(context, await get_job_row(context, job_id))
+    job, backups = await lock_job_for_dispatch(context, await get_job_row(context, job_id))
     if job.declined_at is not None:
         return
     job = await update_job(
@@ -74,7 +74,6 @@ async def decline_job(context: Context, job_id: UUID, reason: str) -> None:
         closed_at=context.now,
         offer_expires_at=None,
     )
-    backups = await get_linked_suppliers(context, job.admin_id, job.fallback_supplier_ids)
     next_job = await create_next_offer(context, job, backups) if backups else None
     await record_job_event(context, job, JobEventKind.DECLINED, messages.build_decline_messages(job, next_job))
 
@@ -88,7 +87,7 @@ async def cancel_job(context: Context, job_id: UUID, reason: str | None) -> None
 
 
 async def reassign_job(context: Context, job_id: UUID, reassignment: ReassignInput) -> None:
-    job = await lock_job_for_dispatch(context, await get_job_row(context, job_id))
+    job, suppliers = await lock_job_for_dispatch(context, await get_job_row(context, job_id), reassignment.supplier_id)
     existing = await context.fetch_optional(select(JobModel.previous_job_id).where(JobModel.id == reassignment.id))
     if existing is not None and existing.previous_job_id == job.id:
         return
@@ -98,8 +97,6 @@ async def reassign_job(context: Context, job_id: UUID, reassignment: ReassignInp
     if job.status == JobStatus.ACTIVE and reassignment.expected_status not in (None, JobStatus.ACTIVE):
         raise ConflictError("job_active", f"{messages.get_supplier_label(job)} has just accepted this job.")
 
-    supplier_ids = [reassignment.supplier_id, *job.fallback_supplier_ids]
-    suppliers = await get_linked_suppliers(context, job.admin_id, supplier_ids)
     if not suppliers or suppliers[0].id != reassignment.supplier_id:
         raise NotFoundError("supplier")
     if job.status in OPEN_STATUSES:

@@ -9,10 +9,10 @@ from portone.core.failures import log_failure
 from portone.core.runtime import Runtime
 from portone.core.sql import build_in_condition
 from portone.jobs import messages
-from portone.jobs.access import lock_job_for_dispatch, update_job
+from portone.jobs.access import update_job
 from portone.jobs.events import record_job_event
 from portone.jobs.models import CancelCause, JobEventKind, JobModel, JobStatus
-from portone.jobs.offers import create_next_offer, get_linked_suppliers
+from portone.jobs.offers import create_next_offer, lock_job_for_dispatch
 from portone.jobs.service import withdraw_job
 from portone.notifications.outbox import enqueue_notifications
 
@@ -22,7 +22,7 @@ BATCH_SIZE = 200
 async def process_due_offers(runtime: Runtime) -> None:
     async with runtime.begin_transaction() as transaction:
         due_jobs = await transaction.fetch_all(
-            select(JobModel.id, JobModel.admin_id)
+            select(JobModel.id, JobModel.admin_id, JobModel.fallback_supplier_ids)
             .where(
                 build_in_condition(JobModel.status, JobStatus.OFFERED),
                 or_(JobModel.offer_expires_at <= transaction.now, JobModel.reminder_due_at <= transaction.now),
@@ -32,17 +32,17 @@ async def process_due_offers(runtime: Runtime) -> None:
     for due_job in due_jobs:
         try:
             async with runtime.begin_transaction() as transaction:
-                await process_offer(transaction, await lock_job_for_dispatch(transaction, due_job))
+                await process_offer(transaction, due_job)
         except Exception as error:
             # The job stays due, and must not hold back the timers after it.
             log_failure("offer_timer_failed", error)
 
 
-async def process_offer(transaction: Transaction, job: Record) -> None:
+async def process_offer(transaction: Transaction, due_job: Record) -> None:
+    job, backups = await lock_job_for_dispatch(transaction, due_job)
     is_expired = is_due(job.offer_expires_at, transaction.now)
     if job.status != JobStatus.OFFERED or not (is_expired or is_due(job.reminder_due_at, transaction.now)):
         return
-    backups = await get_linked_suppliers(transaction, job.admin_id, job.fallback_supplier_ids)
     if is_expired and backups:
         await offer_to_backup(transaction, job, backups)
         return

@@ -4,17 +4,12 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, text
 
 from dev.api_user import DEFAULT_BUILDING
 from portone.jobs.models import JobModel
+from tests.support.locks import lock_row, run_until_blocked
 from tests.support.profiles import SUPPLIER_PROFILE
-from tests.support.sockets import TIMEOUT_SECONDS
 from tests.support.visits import request_scan
-
-SELECT_LOCK_WAITERS = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 @pytest.fixture
@@ -27,25 +22,6 @@ async def jobs(admin, supplier, building, clock):
     return jobs
 
 
-async def lock_job_row(transaction, job):
-    await transaction.execute(select(JobModel.id).where(JobModel.id == job["id"]).with_for_update(key_share=True))
-
-
-async def start_blocked_request(runtime, request):
-    """Start `request`, and return its task once it waits for a lock."""
-
-    async def count_waiters():
-        async with runtime.begin_transaction() as transaction:
-            return len(await transaction.fetch_all(SELECT_LOCK_WAITERS))
-
-    waiter_count = await count_waiters()
-    task = asyncio.create_task(request)
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while await count_waiters() == waiter_count:
-            pass
-    return task
-
-
 @pytest.mark.parametrize(("visit_index", "scan_index"), [(0, 1), (1, 0)])
 async def test_check_out_from_another_job_does_not_deadlock_with_a_building_edit(
     runtime, admin, supplier, building, jobs, clock, visit_index, scan_index
@@ -54,11 +30,9 @@ async def test_check_out_from_another_job_does_not_deadlock_with_a_building_edit
     clock.advance_time(minutes=2)
 
     async with runtime.begin_transaction() as transaction:
-        await lock_job_row(transaction, jobs[scan_index])
-        scan = await start_blocked_request(runtime, request_scan(supplier, jobs[scan_index], building))
-        edit = await start_blocked_request(
-            runtime, admin.request("PUT", f"/buildings/{building['id']}", DEFAULT_BUILDING)
-        )
+        await lock_row(transaction, JobModel, jobs[scan_index])
+        scan = await run_until_blocked(runtime, request_scan(supplier, jobs[scan_index], building))
+        edit = await run_until_blocked(runtime, admin.request("PUT", f"/buildings/{building['id']}", DEFAULT_BUILDING))
 
     assert [response.status_code for response in await asyncio.gather(scan, edit)] == [200, 200]
 
@@ -67,8 +41,21 @@ async def test_rename_does_not_deadlock_with_a_transaction_that_locks_jobs_in_id
     profile = {**SUPPLIER_PROFILE, "company": "Ferri e Figli"}
 
     async with runtime.begin_transaction() as transaction:
-        await lock_job_row(transaction, jobs[0])
-        rename = await start_blocked_request(runtime, supplier.request("PUT", "/me", profile))
-        await lock_job_row(transaction, jobs[1])
+        await lock_row(transaction, JobModel, jobs[0])
+        rename = await run_until_blocked(runtime, supplier.request("PUT", "/me", profile))
+        await lock_row(transaction, JobModel, jobs[1])
 
     assert (await rename).status_code == 200
+
+
+async def test_rename_does_not_deadlock_with_a_reassignment_to_the_same_supplier(runtime, admin, supplier, offered_job):
+    profile = {**SUPPLIER_PROFILE, "company": "Ferri e Figli"}
+
+    async with runtime.begin_transaction() as transaction:
+        await lock_row(transaction, JobModel, offered_job)
+        reassignment = await run_until_blocked(
+            runtime, admin.request_action(offered_job, "reassign", supplierId=supplier.id)
+        )
+        rename = await run_until_blocked(runtime, supplier.request("PUT", "/me", profile))
+
+    assert [response.status_code for response in await asyncio.gather(reassignment, rename)] == [201, 200]
