@@ -32,6 +32,6 @@ def create_services(database_url: str, data_directory: Path, clock: Clock) -> Se
         token_verifier=AnyTokenVerifier(),
         file_storage=DirectoryFileStorage(data_directory / "files"),
         mail_sender=create_mail_sender(data_directory),
-        push_sender=SocketPushSender(create_unpooled_engine(database_url)),
+        push_sender=SocketPushSender(create_unpooled_engine(database_url), clock),
         clock=clock,
     )

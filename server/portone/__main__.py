@@ -29,12 +29,13 @@ def load_settings() -> ProductionSettings:
 
 
 def create_services(settings: ProductionSettings) -> Services:
+    clock = SystemClock()
     return Services(
         token_verifier=GoogleTokenVerifier(settings.google_client_ids, create_caching_request()),
         file_storage=DirectoryFileStorage(settings.file_directory),
         mail_sender=SmtpMailSender(settings),
-        push_sender=SocketPushSender(create_unpooled_engine(settings.database_url)),
-        clock=SystemClock(),
+        push_sender=SocketPushSender(create_unpooled_engine(settings.database_url), clock),
+        clock=clock,
     )
 
 

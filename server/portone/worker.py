@@ -19,7 +19,7 @@ from portone.core.failures import log_failure
 from portone.core.runtime import Runtime
 from portone.files.tasks import delete_unattached_files
 from portone.jobs.tasks import process_due_offers
-from portone.notifications.tasks import send_due_mail, send_due_pushes
+from portone.notifications.tasks import purge_pending_pushes, send_due_mail, send_due_pushes
 from portone.services import Services
 from portone.settings import Settings
 from portone.visits.tasks import process_long_visits
@@ -35,6 +35,7 @@ INTERVAL_SECONDS_BY_SWEEP: dict[Sweep, float] = {
     send_due_mail: 1,
     process_due_offers: 1,
     process_long_visits: 10,
+    purge_pending_pushes: 60,
     purge_sessions: 3600,
     delete_unattached_files: 3600,
 }

@@ -9,11 +9,13 @@ from portone.accounts.sessions import Caller, InvalidSessionError, authenticate_
 from portone.core.failures import log_failure
 from portone.core.runtime import Runtime, RuntimeDependency
 from portone.events.hub import READY_MESSAGE, EventHub, MessageQueue
-from portone.events.schemas import AuthenticationMessage, PingEvent
+from portone.events.push_stream import PushStream
+from portone.events.schemas import AcknowledgementMessage, AuthenticationMessage, PendingPushSignal, PingEvent
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 PING_INTERVAL_SECONDS = 25
 PING_MESSAGE = PingEvent().model_dump_json()
+PENDING_PUSH_SIGNAL = PendingPushSignal().model_dump_json()
 INVALID_SESSION_CLOSE_CODE = 4401
 
 router = APIRouter()
@@ -39,13 +41,14 @@ async def serve_socket(runtime: Runtime, socket: WebSocket) -> None:
     queue = MessageQueue()
     session_id = decode_session_token(await receive_token(socket), runtime.settings.session_secret)
     caller = await authenticate_socket(runtime, session_id)
+    push_stream = PushStream(runtime, socket, session_id)
     with hub.subscribe(queue, caller.id), hub.subscribe(queue, session_id):
         # Otherwise the listener sends it once it has connected: no event may be lost after a ready message.
         if hub.is_listening:
             queue.put_nowait(READY_MESSAGE)
         tasks = [
-            asyncio.create_task(send_messages(runtime, socket, session_id, queue)),
-            asyncio.create_task(wait_for_disconnect(socket)),
+            asyncio.create_task(send_messages(runtime, socket, session_id, queue, push_stream)),
+            asyncio.create_task(receive_acknowledgements(socket, push_stream)),
         ]
         try:
             await next(asyncio.as_completed(tasks))
@@ -70,7 +73,9 @@ async def authenticate_socket(runtime: Runtime, session_id: UUID) -> Caller:
         return await authenticate_session(transaction, session_id)
 
 
-async def send_messages(runtime: Runtime, socket: WebSocket, session_id: UUID, queue: MessageQueue) -> None:
+async def send_messages(
+    runtime: Runtime, socket: WebSocket, session_id: UUID, queue: MessageQueue, push_stream: PushStream
+) -> None:
     while True:
         try:
             message = await asyncio.wait_for(queue.get(), PING_INTERVAL_SECONDS)
@@ -79,11 +84,21 @@ async def send_messages(runtime: Runtime, socket: WebSocket, session_id: UUID, q
         if message is None:
             raise InvalidSessionError
         if message == READY_MESSAGE:
-            # The events that were missed may include this session's sign-out.
+            # The events that were missed may include this session's sign-out and its push signals.
             await authenticate_socket(runtime, session_id)
-        await socket.send_text(message)
+            await socket.send_text(message)
+            await push_stream.send_pending_pushes()
+        elif message == PENDING_PUSH_SIGNAL:
+            await push_stream.send_pending_pushes()
+        else:
+            await socket.send_text(message)
 
 
-async def wait_for_disconnect(socket: WebSocket) -> None:
-    while (await socket.receive())["type"] != "websocket.disconnect":
-        pass
+async def receive_acknowledgements(socket: WebSocket, push_stream: PushStream) -> None:
+    """Return when the client disconnects. Messages other than acknowledgements are ignored."""
+    while (message := await socket.receive())["type"] != "websocket.disconnect":
+        try:
+            acknowledgement = AcknowledgementMessage.model_validate_json(message.get("text") or "")
+        except ValidationError:
+            continue
+        await push_stream.acknowledge_push(acknowledgement.id)

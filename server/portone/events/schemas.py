@@ -55,6 +55,19 @@ class AuthenticationMessage(BaseModel):
     token: str
 
 
+class AcknowledgementMessage(BaseModel):
+    """The client has received the push message `id`."""
+
+    type: Literal["ack"]
+    id: UUID
+
+
+class PendingPushSignal(BaseModel):
+    """Tells a socket's handler to send its session's pending push messages. It is not forwarded to the client."""
+
+    type: Literal["pending_push"] = "pending_push"
+
+
 class Envelope(BaseModel):
     """A NOTIFY payload: `message` goes to the sockets of each user or session in `recipient_ids`; null closes them."""
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, Text, func
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portone.core.models import Base
@@ -29,3 +29,18 @@ class OutboxModel(Base):
     body: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     next_attempt_at: Mapped[datetime]
+
+
+class PendingPushModel(Base):
+    """A push message that the device of `session_id` has not acknowledged yet. `id` is the order of delivery."""
+
+    __tablename__ = "pending_pushes"
+    __table_args__ = (UniqueConstraint("session_id", "message_id"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("sessions.id", ondelete="CASCADE"))
+    message_id: Mapped[UUID]
+    job_id: Mapped[UUID | None]
+    title: Mapped[str]
+    body: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -5,8 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from portone.events.publisher import NOTIFY, encode_envelope
-from portone.events.schemas import PushEvent
+from portone.core.clock import Clock
+from portone.core.database import begin_transaction
+from portone.events.publisher import publish_event
+from portone.events.schemas import PendingPushSignal, PushEvent
+from portone.notifications.pending_pushes import store_pending_pushes
 
 
 @dataclass(frozen=True)
@@ -22,12 +25,13 @@ class PushSender(Protocol):
 
 
 class SocketPushSender:
-    """Delivers over the device's /events socket. With no push vendor, it cannot wake a closed app."""
+    """Stores each message for the device's /events socket. With no push vendor, it cannot wake a closed app."""
 
-    def __init__(self, engine: AsyncEngine) -> None:
+    def __init__(self, engine: AsyncEngine, clock: Clock) -> None:
         self._engine = engine
+        self._clock = clock
 
     async def send_messages(self, messages: Sequence[PushMessage]) -> None:
-        async with self._engine.begin() as connection:
-            for message in messages:
-                await connection.execute(NOTIFY, {"payload": encode_envelope([message.session_id], message.event)})
+        async with begin_transaction(self._engine, self._clock) as transaction:
+            await store_pending_pushes(transaction, [(message.session_id, message.event) for message in messages])
+            await publish_event(transaction, [message.session_id for message in messages], PendingPushSignal())

@@ -14,6 +14,7 @@ from portone.events.schemas import PushEvent
 from portone.notifications.mail import RecipientRejectedError
 from portone.notifications.mail_format import render_mail
 from portone.notifications.models import Channel, OutboxModel
+from portone.notifications.pending_pushes import delete_expired_pushes
 from portone.notifications.push import PushMessage
 
 logger = structlog.get_logger()
@@ -32,6 +33,11 @@ async def send_due_pushes(runtime: Runtime) -> None:
         if messages:
             await runtime.services.push_sender.send_messages(messages)
         await delete_notifications(transaction, notifications)
+
+
+async def purge_pending_pushes(runtime: Runtime) -> None:
+    async with runtime.begin_transaction() as transaction:
+        await delete_expired_pushes(transaction)
 
 
 async def send_due_mail(runtime: Runtime) -> None:

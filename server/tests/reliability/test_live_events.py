@@ -6,29 +6,19 @@ from uuid import uuid4
 
 import pytest
 import websockets
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from dev.api_user import sign_in
 from portone.accounts.models import SessionModel
 from portone.events import router
 from portone.events.hub import MAX_QUEUED_MESSAGES, READY_MESSAGE, EventHub, MessageQueue
 from portone.events.schemas import Envelope
-from tests.support.sockets import TIMEOUT_SECONDS, connect_events, receive_event
-
-TERMINATE_LISTENERS = text(
-    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND application_name = 'portone-listener'"
-)
+from tests.support.sockets import TIMEOUT_SECONDS, connect_events, receive_event, terminate_listener
 
 
 async def get_close_code(socket):
     await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
     return socket.close_code
-
-
-async def terminate_listener(runtime):
-    async with runtime.begin_transaction() as transaction:
-        assert await transaction.has_rows(TERMINATE_LISTENERS)
 
 
 async def test_both_parties_get_the_change(open_socket, admin, supplier, building):

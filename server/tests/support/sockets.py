@@ -3,10 +3,15 @@ import json
 from contextlib import asynccontextmanager
 
 import websockets
+from sqlalchemy import text
 
 from portone.server import create_server
 
 TIMEOUT_SECONDS = 20
+TERMINATE_LISTENERS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND application_name = 'portone-listener'"
+)
 
 
 async def wait_until(condition):
@@ -43,3 +48,8 @@ async def receive_event(socket, event_type):
         while (event := json.loads(await socket.recv()))["type"] != event_type:
             pass
     return event
+
+
+async def terminate_listener(runtime):
+    async with runtime.begin_transaction() as transaction:
+        assert await transaction.has_rows(TERMINATE_LISTENERS)
