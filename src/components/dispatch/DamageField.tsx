@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { JobDraftController } from '../../hooks/dispatch/useJobDraft';
 import type { JobSender } from '../../hooks/dispatch/useSendJob';
+import type { PhotoPickerResult } from '../../hooks/file/usePhotoPicker';
 import { spacing } from '../../theme';
 import { AddPhotosButton } from '../file/AddPhotosButton';
 import { PhotoGrid } from '../file/PhotoGrid';
@@ -11,12 +12,13 @@ import { getVisibleLimit, MAX_DESCRIPTION_LENGTH } from './jobForm';
 
 interface DamageFieldProps {
   controller: JobDraftController;
+  photoPicker: PhotoPickerResult;
   sender: JobSender;
 }
 
 /** The damage description with its photos. */
-export function DamageField({ controller, sender }: DamageFieldProps): ReactElement {
-  const { draft, photoDirectory, addPhotos, removePhoto } = controller;
+export function DamageField({ controller, photoPicker, sender }: DamageFieldProps): ReactElement {
+  const { draft, removePhoto } = controller;
   const { upload, isSending } = sender;
   const photos = draft.photos.map((photo) => (photo.fileKey === upload?.fileKey ? { ...photo, ...upload } : photo));
   return (
@@ -29,7 +31,7 @@ export function DamageField({ controller, sender }: DamageFieldProps): ReactElem
       accessory={
         <View style={styles.photos}>
           <PhotoGrid photos={photos} onRemove={isSending ? undefined : removePhoto} />
-          <AddPhotosButton directory={photoDirectory} photoCount={photos.length} onAdd={addPhotos} />
+          <AddPhotosButton picker={photoPicker} />
         </View>
       }
     />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { JobDraftController } from '../../hooks/dispatch/useJobDraft';
 import type { JobSender } from '../../hooks/dispatch/useSendJob';
 import type { SupplierSelection } from '../../hooks/dispatch/useSupplierSelection';
+import { usePhotoPicker } from '../../hooks/file/usePhotoPicker';
 import type { JobDraftText } from '../../stores/jobDraftStore';
 import { spacing } from '../../theme';
 import type { Urgency } from '../../types/api';
@@ -33,7 +34,8 @@ interface NewJobFormProps {
 
 /** The fields of a new job. The enclosing Formik form validates the text; every change goes to the draft. */
 export function NewJobForm({ controller, selection, sender }: NewJobFormProps): ReactElement {
-  const { draft, savedAt, hasSaveFailed, updateDraft, discardDraft } = controller;
+  const { draft, savedAt, hasSaveFailed, photoDirectory, addPhotos, updateDraft, discardDraft } = controller;
+  const photoPicker = usePhotoPicker({ directory: photoDirectory, photoCount: draft.photos.length, onAdd: addPhotos });
   const { values, errors, submitCount } = useFormikContext<JobDraftText>();
   const [restoredAt] = useState(savedAt);
   const [hasExtras, setHasExtras] = useState(draft.adminNotes !== '' || draft.fallbackSupplierIds.length > 0);
@@ -71,6 +73,7 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
           sender={sender}
           selection={selection}
           photos={draft.photos}
+          isAddingPhotos={photoPicker.isAdding}
           isDraftSaved={!hasSaveFailed}
           fieldError={buildingError ?? textError ?? supplierError}
         />
@@ -92,7 +95,7 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
           onSelect={(buildingId) => updateDraft({ buildingId })}
         />
         <WorkTypeField name="workType" label="Type of work" />
-        <DamageField controller={controller} sender={sender} />
+        <DamageField controller={controller} photoPicker={photoPicker} sender={sender} />
         <SupplierField
           selection={selection}
           error={supplierError}

@@ -13,12 +13,20 @@ interface SendJobBarProps {
   sender: JobSender;
   selection: SupplierSelection;
   photos: LocalPhoto[];
+  isAddingPhotos: boolean;
   isDraftSaved: boolean;
   /** The first field error, which may be scrolled out of view. */
   fieldError: string | undefined;
 }
 
-export function SendJobBar({ sender, selection, photos, isDraftSaved, fieldError }: SendJobBarProps): ReactElement {
+export function SendJobBar({
+  sender,
+  selection,
+  photos,
+  isAddingPhotos,
+  isDraftSaved,
+  fieldError,
+}: SendJobBarProps): ReactElement {
   const { submitForm } = useFormikContext();
   const { supplier, criteria, isRankingCurrent } = selection;
   const { isSending, upload, error, stopUpload } = sender;
@@ -34,6 +42,7 @@ export function SendJobBar({ sender, selection, photos, isDraftSaved, fieldError
   return (
     <ActionBar
       error={fieldError ?? sendError}
+      hint={isAddingPhotos ? 'Adding your photos…' : null}
       summary={supplier && isRankingCurrent && <TradeMismatchNote supplier={supplier} workType={criteria.workType} />}
       secondary={uploadNumber > 0 && <Button label="Stop" variant="outline" onPress={stopUpload} />}
     >
@@ -41,6 +50,7 @@ export function SendJobBar({ sender, selection, photos, isDraftSaved, fieldError
         label={uploadNumber > 0 ? `Photo ${uploadNumber} of ${photos.length}` : sendLabel}
         icon="paper-plane"
         loading={isSending}
+        disabled={isAddingPhotos}
         onPress={submit}
       />
     </ActionBar>

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
+import { usePhotoPicker } from '../../hooks/file/usePhotoPicker';
 import { pressButton } from '../../testing/controls';
 import { buildPickedPhoto } from '../../testing/dispatch';
 import { renderComponent, stopApp } from '../../testing/render';
@@ -8,8 +9,12 @@ import { AddPhotosButton } from './AddPhotosButton';
 
 const onAdd = jest.fn();
 
+function PhotoForm({ directory = 'drafts/a', photoCount = 0 }) {
+  return <AddPhotosButton picker={usePhotoPicker({ directory, photoCount, onAdd })} />;
+}
+
 async function renderButton(props = {}, services = createMemoryServices()) {
-  await renderComponent(<AddPhotosButton directory="drafts/a" photoCount={0} onAdd={onAdd} {...props} />, { services });
+  await renderComponent(<PhotoForm {...props} />, { services });
   return services;
 }
 

@@ -2,30 +2,19 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
-import { usePhotoPicker, type PhotoOrigin, type PhotoPickerOptions } from '../../hooks/file/usePhotoPicker';
+import { MAX_PHOTO_COUNT, type PhotoOrigin, type PhotoPickerResult } from '../../hooks/file/usePhotoPicker';
 import { layout } from '../../theme';
 import { BottomSheet, Button, Divider, IconText, ListRow, Notice, type ButtonVariant } from '../ui';
 
-export const MAX_PHOTO_COUNT = 10;
-
-interface AddPhotosButtonProps extends Omit<PhotoPickerOptions, 'remainingCount'> {
-  /** Number of photos that the form already holds. */
-  photoCount: number;
+interface AddPhotosButtonProps {
+  picker: PhotoPickerResult;
   variant?: ButtonVariant;
-  disabled?: boolean;
 }
 
 /** Offers the camera and the gallery, and explains the photo limit and a failure. Give its parent a `gap`. */
-export function AddPhotosButton({
-  directory,
-  photoCount,
-  onAdd,
-  variant = 'text',
-  disabled,
-}: AddPhotosButtonProps): ReactElement {
+export function AddPhotosButton({ picker, variant = 'text' }: AddPhotosButtonProps): ReactElement {
   const { links } = useServices();
-  const remainingCount = MAX_PHOTO_COUNT - photoCount;
-  const { addPhotos, isAdding, failure } = usePhotoPicker({ directory, remainingCount, onAdd });
+  const { addPhotos, remainingCount, isAdding, failure } = picker;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chosenOrigin = useRef<PhotoOrigin | null>(null);
 
@@ -65,7 +54,6 @@ export function AddPhotosButton({
           variant={variant}
           size="small"
           loading={isAdding}
-          disabled={disabled}
           onPress={() => setIsSheetVisible(true)}
           style={variant === 'text' && styles.textButton}
         />
@@ -80,7 +68,7 @@ export function AddPhotosButton({
         <ListRow
           icon="images"
           title="Choose from gallery"
-          subtitle={`Up to ${remainingCount}${photoCount > 0 ? ' more' : ''}`}
+          subtitle={`Up to ${remainingCount}${remainingCount < MAX_PHOTO_COUNT ? ' more' : ''}`}
           onPress={() => closeSheet('gallery')}
         />
       </BottomSheet>

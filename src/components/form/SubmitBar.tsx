@@ -7,10 +7,12 @@ import { ActionBar, Button, type IconName } from '../ui';
 interface SubmitBarProps {
   label: string;
   icon?: IconName;
+  /** Disables the button and says why. */
+  disabledReason?: string | null;
 }
 
 /** The footer of an `ApiForm`. It also points to field errors, which may be scrolled out of view. */
-export function SubmitBar({ label, icon }: SubmitBarProps): ReactElement {
+export function SubmitBar({ label, icon, disabledReason }: SubmitBarProps): ReactElement {
   const { status, submitCount, isValid, isSubmitting, submitForm } = useFormikContext();
   const hasFieldErrors = submitCount > 0 && !isValid;
 
@@ -20,8 +22,8 @@ export function SubmitBar({ label, icon }: SubmitBarProps): ReactElement {
   }
 
   return (
-    <ActionBar error={hasFieldErrors ? 'Check the marked fields.' : status}>
-      <Button label={label} icon={icon} loading={isSubmitting} onPress={submit} />
+    <ActionBar error={hasFieldErrors ? 'Check the marked fields.' : status} hint={disabledReason}>
+      <Button label={label} icon={icon} loading={isSubmitting} disabled={Boolean(disabledReason)} onPress={submit} />
     </ActionBar>
   );
 }

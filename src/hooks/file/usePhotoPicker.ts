@@ -5,29 +5,35 @@ import { useServices } from '../../context/ServicesContext';
 import type { LocalFile } from '../../services/device/types';
 import type { LocalPhoto } from '../../types/photo';
 
+export const MAX_PHOTO_COUNT = 10;
+
 /** Holds the `directory` of the open picker, so that photos recovered after a restart go to the form that asked. */
 const OPEN_PICKER_KEY = 'photoPicker.directory';
 
 export type PhotoOrigin = 'camera' | 'gallery';
 
-export interface PhotoPickerOptions {
+interface PhotoPickerOptions {
   /** Durable directory for the copies. It must be unique to the user and the form. */
   directory: string;
-  remainingCount: number;
+  /** Number of photos that the form already holds. */
+  photoCount: number;
   onAdd: (photos: LocalPhoto[]) => void;
 }
 
-interface PhotoPickerResult {
+export interface PhotoPickerResult {
   addPhotos: (origin: PhotoOrigin) => Promise<void>;
+  remainingCount: number;
+  /** True until the picked photos are converted and copied. A form sent meanwhile would go without them. */
   isAdding: boolean;
   failure: 'cameraDenied' | 'unreadable' | null;
 }
 
 /** Picks photos and copies them out of the cache directory, which the system may clear at any time. */
-export function usePhotoPicker({ directory, remainingCount, onAdd }: PhotoPickerOptions): PhotoPickerResult {
+export function usePhotoPicker({ directory, photoCount, onAdd }: PhotoPickerOptions): PhotoPickerResult {
   const { photoPicker, files, durableStorage } = useServices();
   const [isAdding, setIsAdding] = useState(false);
   const [failure, setFailure] = useState<PhotoPickerResult['failure']>(null);
+  const remainingCount = MAX_PHOTO_COUNT - photoCount;
 
   async function importPhotos(getPhotos: () => Promise<LocalFile[]>): Promise<void> {
     setFailure(null);
@@ -69,6 +75,7 @@ export function usePhotoPicker({ directory, remainingCount, onAdd }: PhotoPicker
 
   return {
     addPhotos: (origin) => importPhotos(origin === 'camera' ? takePhoto : () => photoPicker.pickPhotos(remainingCount)),
+    remainingCount,
     isAdding,
     failure,
   };

@@ -10,11 +10,12 @@ const MAX_DOCUMENT_BYTES = 20 * 1024 * 1024;
 
 interface DocumentPickerOptions {
   directory: string;
-  remainingCount: number;
+  /** Number of documents that the form already holds. */
+  documentCount: number;
   onAdd: (documents: QueuedAttachment[]) => void;
 }
 
-interface DocumentPicker {
+export interface DocumentPicker {
   addDocuments: () => Promise<void>;
   isAdding: boolean;
   /** One line for each picked file that was left out. */
@@ -29,7 +30,7 @@ function findRefusal(file: LocalFile, remainingCount: number): string | null {
 }
 
 /** Picks PDFs and copies them into `directory`, because the system may clear the picker's copies at any time. */
-export function useDocumentPicker({ directory, remainingCount, onAdd }: DocumentPickerOptions): DocumentPicker {
+export function useDocumentPicker({ directory, documentCount, onAdd }: DocumentPickerOptions): DocumentPicker {
   const { pdfPicker, files } = useServices();
   const [isAdding, setIsAdding] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -40,7 +41,7 @@ export function useDocumentPicker({ directory, remainingCount, onAdd }: Document
     const refusals: string[] = [];
     try {
       for (const pickedFile of await pdfPicker.pickPdfs({ allowsMultiple: true })) {
-        const refusal = findRefusal(pickedFile, remainingCount - documents.length);
+        const refusal = findRefusal(pickedFile, MAX_DOCUMENT_COUNT - documentCount - documents.length);
         if (refusal) {
           refusals.push(refusal);
         } else {

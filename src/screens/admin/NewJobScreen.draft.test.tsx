@@ -71,6 +71,17 @@ test('discarding clears the form and deletes the photos', async () => {
   expect(await environment.services.files.find(photoFile)).toBeNull();
 });
 
+test('the job cannot be sent while its photos are being added', async () => {
+  const { services } = await startDraft();
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Add photos');
+  await pressButton(/Choose from gallery/);
+
+  expect(await screen.findByText('Adding your photos…')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send to Idraulica Ferri' })).toBeDisabled();
+});
+
 test('sending deletes the draft and its photos', async () => {
   const environment = await startDraft();
   environment.server.addRoute('POST', '/files', () => ({}));

@@ -42,6 +42,16 @@ test('posts the status, the trimmed note and the uploaded document', async () =>
   ]);
 });
 
+test('the update cannot be posted while its documents are being added', async () => {
+  const { services } = await renderComposer();
+  services.pdfPicker.pickPdfs.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Add documents');
+
+  expect(screen.getByText('Adding your files…')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Post update' })).toBeDisabled();
+});
+
 test('a note over the limit is counted, refused and kept', async () => {
   const { server } = await renderComposer();
   await userEvent.paste(await findNoteField(), 'x'.repeat(1001));

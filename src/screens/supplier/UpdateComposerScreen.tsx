@@ -12,6 +12,7 @@ import { FormScreen, FormTextField, IconButton } from '../../components/ui';
 import { AttachmentFields } from '../../components/update/AttachmentFields';
 import { ProgressField } from '../../components/update/ProgressField';
 import { useJobPreview } from '../../hooks/job/useJob';
+import { useDraftAttachments } from '../../hooks/update/useDraftAttachments';
 import { useHasUpdateDraft, useUpdateDraft, type UpdateTextValues } from '../../hooks/update/useUpdateDraft';
 import { useUpdates } from '../../hooks/update/useUpdates';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -41,6 +42,8 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
   const { jobId } = route.params;
   const { job } = useJobPreview(jobId);
   const editor = useUpdateDraft(jobId);
+  const attachments = useDraftAttachments(editor);
+  const isAddingFiles = attachments.photoPicker.isAdding || attachments.documentPicker.isAdding;
   const hasDraft = useHasUpdateDraft(jobId);
   const hasUpdates = useUpdates(jobId).entries.length > 0;
   const [initialValues] = useState<UpdateTextValues>({
@@ -82,7 +85,15 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
           />
         }
         banner={hasDraft && editor.hasWriteFailed && <UnsavedDraftBanner />}
-        footer={!isLocked && <SubmitBar label="Post update" icon="paper-plane" />}
+        footer={
+          !isLocked && (
+            <SubmitBar
+              label="Post update"
+              icon="paper-plane"
+              disabledReason={isAddingFiles ? 'Adding your files…' : null}
+            />
+          )
+        }
       >
         {isLocked && (
           <InactiveJobNotice message="It takes no updates now. Your draft stays on this phone until you discard it." />
@@ -95,7 +106,7 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
           multiline
           characterLimit={MAX_NOTE_LENGTH}
         />
-        <AttachmentFields editor={editor} />
+        <AttachmentFields attachments={attachments} onRemove={editor.removeAttachment} />
       </FormScreen>
       <DraftSaver onChange={editor.saveText} />
       <DeletionSheet
