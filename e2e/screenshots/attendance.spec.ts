@@ -77,7 +77,7 @@ test('no visits', async ({ arrange, openPhone }) => {
   const phone = await openPhone(supplier);
   const { page } = phone;
   await openJob(page);
-  await getButton(page, /^Visits/).click();
+  await getButton(page, /^Check in\/out/).click();
   await expect(page.getByText('No visits recorded')).toBeVisible();
   await captureScreen(page, 'visits-empty');
 

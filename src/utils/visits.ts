@@ -6,6 +6,11 @@ export const SCAN_ACTION_LABELS: Record<ScanAction, string> = {
   check_out: 'Scan to check out',
 };
 
+/** Names the section of a job that lists its visits. */
+export function getVisitsTitle(isSupplier: boolean): string {
+  return isSupplier ? 'Check in/out' : 'Visits';
+}
+
 /** Returns "7 Jan" if the visit ended on a later day than it began, and null otherwise. */
 export function formatLaterCheckOutDate({ checkInAt, checkOutAt }: Visit): string | null {
   return checkOutAt && formatIsoDay(checkOutAt) !== formatIsoDay(checkInAt) ? formatShortDate(checkOutAt) : null;

@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useJobAutoClose } from '../../hooks/visit/useJobAutoClose';
 import type { Tone } from '../../theme';
 import type { Job, JobDuvri, JobSummary, StatementState } from '../../types/api';
+import { getVisitsTitle } from '../../utils/visits';
 import { PendingTag } from '../queue/PendingTag';
 import { JobReportRow } from '../statement/JobReportRow';
 import { ListRow, RowGroup, TagRow } from '../ui';
@@ -64,7 +65,7 @@ export function JobSectionRows({ job, totals, pendingCounts }: JobSectionRowsPro
       )}
       <ListRow
         icon="time"
-        title="Visits"
+        title={getVisitsTitle(isSupplier)}
         subtitle={detail && describeVisits(detail)}
         onPress={() => navigation.navigate('JobVisits', params)}
       />

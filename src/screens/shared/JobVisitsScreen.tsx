@@ -11,6 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import { useJobVisits } from '../../hooks/visit/useVisits';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { applyJobAutoClose, applyVisitAutoClose } from '../../utils/autoClose';
+import { getVisitsTitle } from '../../utils/visits';
 
 export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'JobVisits'>): ReactElement {
   const { jobId } = route.params;
@@ -27,7 +28,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
   );
 
   return (
-    <Screen header={<JobSectionHeader jobId={jobId} title="Visits" />}>
+    <Screen header={<JobSectionHeader jobId={jobId} title={getVisitsTitle(isSupplier)} />}>
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}
