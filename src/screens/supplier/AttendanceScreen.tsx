@@ -9,15 +9,13 @@ import { EmptyState, PagedList, Screen, TabHeader } from '../../components/ui';
 import { useAttendance } from '../../hooks/attendance/useAttendance';
 import { useNow } from '../../hooks/useNow';
 import { buildCalendarDays } from '../../utils/attendance';
-import { applyAttendanceAutoClose } from '../../utils/autoClose';
 import { formatIsoMonth, formatMonth } from '../../utils/dates';
 
 export function AttendanceScreen(): ReactElement {
   const [monthOffset, setMonthOffset] = useState(0);
-  const now = useNow();
-  const month = formatIsoMonth(addMonths(now, monthOffset));
+  const month = formatIsoMonth(addMonths(useNow(), monthOffset));
   const query = useAttendance(month);
-  const attendance = query.data && applyAttendanceAutoClose(query.data, now);
+  const attendance = query.data;
   const days = useMemo(() => (attendance ? buildCalendarDays(attendance) : []), [attendance]);
   const daysWithVisits = days.filter((day) => day.visits.length > 0).reverse();
   const hasVisits = attendance !== undefined && attendance.items.length > 0;

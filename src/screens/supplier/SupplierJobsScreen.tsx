@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { secondsInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,7 +41,7 @@ function MonthlyHoursTile(): ReactElement {
       label="This month"
       icon="time"
       tone="success"
-      value={attendance && formatHours(Math.round(attendance.totalSeconds / 3600))}
+      value={attendance && formatHours(Math.round(attendance.totalSeconds / secondsInHour))}
       onPress={() => navigation.navigate('Tabs', { screen: 'Attendance' })}
     />
   );
