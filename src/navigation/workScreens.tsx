@@ -1,3 +1,4 @@
+import { DocumentViewerScreen } from '../screens/shared/DocumentViewerScreen';
 import { UpdatesScreen } from '../screens/shared/UpdatesScreen';
 import { WorkReportScreen } from '../screens/shared/WorkReportScreen';
 import { ReportLineFormScreen } from '../screens/supplier/ReportLineFormScreen';
@@ -8,6 +9,7 @@ export const workScreens: FeatureScreens = {
   shared: (
     <>
       <Stack.Screen name="Updates" component={UpdatesScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="WorkReport" component={WorkReportScreen} />
     </>
   ),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, layout, opacity, radius, spacing } from '../../theme';
+import { colors, layout, radius, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,29 +12,23 @@ interface ChipProps {
   icon?: IconName;
   /** When given, the chip is a radio button; otherwise it is a plain button. */
   selected?: boolean;
-  /** Shows only the icon. `label` remains the accessible name. */
-  iconOnly?: boolean;
-  disabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, selected, iconOnly = false, disabled = false }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, selected }: ChipProps): ReactElement {
   const color = selected ? 'inverse' : 'secondary';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={selected}
-      disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.target, disabled && styles.disabled]}
+      style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        {!iconOnly && (
-          <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
-            {label}
-          </AppText>
-        )}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -65,7 +59,6 @@ export function ChipRow({ children, wrap = false }: ChipRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: spacing.xs },
-  disabled: { opacity: opacity.disabled },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
