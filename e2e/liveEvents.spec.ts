@@ -15,6 +15,23 @@ test('a push message shows a banner that opens the job', async ({ arrange, openP
   await expect(getButton(page, 'Accept job')).toBeVisible();
 });
 
+test('a push message sent while offline shows its banner on reconnection', async ({ arrange, openPhone }) => {
+  const admin = await arrange.createAdmin();
+  const supplier = await arrange.createSupplier(admin);
+  const offlinePhone = await openPhone();
+  await offlinePhone.signInForPush(supplier.email);
+  const onlinePhone = await openPhone();
+  await onlinePhone.signInForPush(supplier.email);
+  await offlinePhone.goOffline();
+  await arrange.createOfferedJob({ admin, supplier });
+  // The worker sends to both phones in one batch, so this banner proves that it has sent the message.
+  await expect(getNotification(onlinePhone.page)).toBeVisible();
+
+  await offlinePhone.goOnline();
+
+  await expect(getNotification(offlinePhone.page)).toContainText('Urgent job: Plumbing');
+});
+
 test('a dropped socket reconnects and refetches what it missed', async ({ arrange, openPhone }) => {
   const admin = await arrange.createAdmin();
   const phone = await openPhone(admin);

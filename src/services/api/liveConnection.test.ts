@@ -2,6 +2,7 @@ import { createSocketServer } from '../../../dev/memoryServer/sockets';
 import { CONNECT_TIMEOUT_MS, IDLE_TIMEOUT_MS, openLiveConnection } from './liveConnection';
 
 const ABNORMAL_CLOSE_CODE = 1006;
+const pushEvent = { type: 'push', id: 'message-1', title: 'Urgent job', body: 'Condominio Aurora', jobId: 'job-1' };
 
 function openConnection() {
   const server = createSocketServer();
@@ -43,6 +44,29 @@ test('passes on each event', () => {
   server.emit({ type: 'ready' });
 
   expect(onEvent).toHaveBeenCalledWith({ type: 'ready' });
+});
+
+test('passes on a push message once, although a later socket repeats it', () => {
+  const { server, connection, onEvent } = openConnection();
+  const nextPushEvent = { ...pushEvent, id: 'message-2' };
+  server.emit(pushEvent);
+  connection.reconnect();
+
+  server.emit(pushEvent);
+  server.emit(nextPushEvent);
+
+  expect(onEvent.mock.calls).toEqual([[pushEvent], [nextPushEvent]]);
+});
+
+test('acknowledges a push message on each socket that delivers it', () => {
+  const { server, connection } = openConnection();
+  server.emit(pushEvent);
+  connection.reconnect();
+
+  server.emit(pushEvent);
+
+  const acknowledgement = '{"type":"ack","id":"message-1"}';
+  expect(server.sockets.map((socket) => socket.sentMessages)).toEqual([[acknowledgement], [acknowledgement]]);
 });
 
 test('doubles the backoff after each failure, up to 30 seconds', () => {

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '../../types/api';
+import type { LiveEvent, PushEvent } from '../../types/api';
 
 const SESSION_INVALID_CLOSE_CODE = 4401;
 const INITIAL_BACKOFF_MS = 1_000;
@@ -26,7 +26,10 @@ function getBackoffMs(failureCount: number): number {
   return Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * (0.5 + Math.random() / 2);
 }
 
-/** Keeps a WebSocket to `/events` open until `close` is called or the server refuses `token`. */
+/**
+ * Keeps a WebSocket to `/events` open until `close` is called or the server refuses `token`.
+ * The server repeats a push message on each new socket until it is acknowledged; `onEvent` gets it once.
+ */
 export function openLiveConnection({
   apiUrl,
   token,
@@ -37,6 +40,7 @@ export function openLiveConnection({
   // Holds the idle timeout while there is a socket, and the backoff while there is none.
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  const receivedPushIds = new Set<string>();
 
   function startTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -57,6 +61,14 @@ export function openLiveConnection({
     startTimer(connect, getBackoffMs(failureCount++));
   }
 
+  function handlePush(event: PushEvent): void {
+    if (!receivedPushIds.has(event.id)) {
+      receivedPushIds.add(event.id);
+      onEvent(event);
+    }
+    socket?.send(JSON.stringify({ type: 'ack', id: event.id }));
+  }
+
   function connect(): void {
     close();
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
@@ -66,7 +78,12 @@ export function openLiveConnection({
     socket.onmessage = (message) => {
       failureCount = 0;
       startTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
-      onEvent(JSON.parse(message.data) as LiveEvent);
+      const event = JSON.parse(message.data) as LiveEvent;
+      if (event.type === 'push') {
+        handlePush(event);
+      } else {
+        onEvent(event);
+      }
     };
     socket.onclose = (event) => {
       if (event.code === SESSION_INVALID_CLOSE_CODE) {
