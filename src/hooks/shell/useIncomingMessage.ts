@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import type { PushMessage } from '../../services/device/types';
@@ -10,27 +10,38 @@ interface IncomingMessage {
   dismiss: () => void;
 }
 
-/** Returns the latest foreground push message, for four seconds after it arrives. */
+/** A newer message about a job replaces the queued one, so an offer is never shown after its cancellation. */
+function enqueueMessage(queue: PushMessage[], message: PushMessage): PushMessage[] {
+  return queue.some(({ jobId }) => jobId === message.jobId)
+    ? queue.map((queuedMessage) => (queuedMessage.jobId === message.jobId ? message : queuedMessage))
+    : [...queue, message];
+}
+
+/** Returns the foreground push messages in turn, each for four seconds: after a reconnection several arrive at once. */
 export function useIncomingMessage(): IncomingMessage {
   const { push, haptics } = useServices();
-  const [message, setMessage] = useState<PushMessage | null>(null);
+  const [queue, setQueue] = useState<PushMessage[]>([]);
+  const message = queue[0] ?? null;
+
+  const dismiss = useCallback(
+    () => setQueue((currentQueue) => currentQueue.filter((queuedMessage) => queuedMessage !== message)),
+    [message],
+  );
 
   useEffect(
     () =>
-      push.onMessage((incomingMessage) => {
-        haptics.play('success');
-        setMessage(incomingMessage);
-      }),
-    [push, haptics],
+      push.onMessage((incomingMessage) => setQueue((currentQueue) => enqueueMessage(currentQueue, incomingMessage))),
+    [push],
   );
 
   useEffect(() => {
     if (message === null) {
       return undefined;
     }
-    const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
+    haptics.play('success');
+    const timer = setTimeout(dismiss, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, dismiss, haptics]);
 
-  return { message, dismiss: () => setMessage(null) };
+  return { message, dismiss };
 }
