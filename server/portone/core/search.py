@@ -21,18 +21,18 @@ def build_folded_sql(*column_expressions: str) -> str:
     return f"fold_text({concatenation})"
 
 
+def split_search_words(search: str) -> list[str]:
+    """Return the first `MAX_WORD_COUNT` words of `search`. Punctuation separates words."""
+    return re.findall(r"(?:[^\W_]|[\u0300-\u036f])+", search)[:MAX_WORD_COUNT]
+
+
 def build_search_parameters(search: str) -> dict[str, str]:
-    """Build one parameter per word of `search`. Punctuation separates words."""
-    words = re.findall(r"(?:[^\W_]|[\u0300-\u036f])+", search)[:MAX_WORD_COUNT]
-    return {f"word_{index}": word for index, word in enumerate(words)}
-
-
-def build_folded_words(word_count: int) -> list[ColumnElement[str]]:
-    """Build the expressions that take the result of `build_search_parameters`."""
-    return [func.fold_text(bindparam(f"word_{index}", type_=Text)) for index in range(word_count)]
+    """Build the parameters of `build_search_conditions`, one per word of `search`."""
+    return {f"word_{index}": word for index, word in enumerate(split_search_words(search))}
 
 
 def build_search_conditions(column: SQLColumnExpression[str], word_count: int) -> list[ColumnElement[bool]]:
     """Build the conditions under which the folded `column` contains every word."""
+    words = [func.fold_text(bindparam(f"word_{index}", type_=Text)) for index in range(word_count)]
     # The subquery folds a word once instead of once per row.
-    return [func.strpos(column, select(word).scalar_subquery()) != 0 for word in build_folded_words(word_count)]
+    return [func.strpos(column, select(word).scalar_subquery()) != 0 for word in words]

@@ -1,20 +1,19 @@
 """Job lists and counts. Each combination of filters has one statement, built on first use."""
 
 import re
-from contextlib import nullcontext
 from dataclasses import dataclass
+from enum import Enum, auto
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import ColumnElement, Text, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from portone.accounts.models import Role
 from portone.accounts.sessions import Context
 from portone.core.database import force_custom_plans
 from portone.core.paging import AnySelect, Page, PagedStatement, PageRequest
-from portone.core.search import build_folded_words, build_search_conditions, build_search_parameters
+from portone.core.search import split_search_words
 from portone.core.sql import build_in_condition
 from portone.jobs.models import ACCEPTED_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, JobModel, JobStatus
 from portone.jobs.schemas import JobCounts, JobGroup
@@ -22,6 +21,13 @@ from portone.jobs.summary import ON_SITE_SINCE, get_owner_column, select_job_doc
 
 # The app writes "Job 142", and people also type "n. 142". The search text holds only the number.
 JOB_NUMBER_LABEL = re.compile(r"\b(job|n[or]?)[\s.°#]*(?=\d)", re.IGNORECASE)
+SEARCH_QUERY = func.build_search_query(bindparam("user_id"), func.fold_text(bindparam("search", type_=Text)))
+RECENT_JOB_COUNT = 1000
+
+
+class SearchScope(Enum):
+    RECENT_JOBS = auto()
+    ALL_JOBS = auto()
 
 
 @dataclass(frozen=True, slots=True)
@@ -65,21 +71,31 @@ def build_visibility_condition(role: Role | None) -> ColumnElement[bool]:
     return and_(is_own_job, or_(JobModel.is_latest, ~was_offered_again))
 
 
-def build_prefix_condition(word_count: int) -> ColumnElement[bool]:
-    """Require that each word's first letters begin a word of the job, which the search index can answer."""
-    prefixes = array([func.left(word, 3) for word in build_folded_words(word_count)])
-    return JobModel.search_prefixes.contains(prefixes)
+def build_search_condition(role: Role | None, scope: SearchScope) -> ColumnElement[bool]:
+    """`RECENT_JOBS` matches nothing for a user who has at most `RECENT_JOB_COUNT` jobs."""
+    if scope == SearchScope.ALL_JOBS:
+        return JobModel.search_terms.bool_op("@@")(SEARCH_QUERY)
+    oldest_time = (
+        select(JobModel.created_at)
+        .where(get_owner_column(role) == bindparam("user_id"))
+        .order_by(JobModel.created_at.desc())
+        .offset(RECENT_JOB_COUNT)
+        .limit(1)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    # The subquery builds the query once instead of once per row. IS TRUE keeps the planner from the search index.
+    is_match = JobModel.search_terms.bool_op("@@")(select(SEARCH_QUERY).scalar_subquery()).is_(True)
+    return and_(JobModel.created_at >= oldest_time, is_match)
 
 
 @cache
 def build_list_statement(
-    role: Role | None, group: JobGroup | None, has_building: bool, has_supplier: bool, word_count: int
+    role: Role | None, group: JobGroup | None, has_building: bool, has_supplier: bool, search_scope: SearchScope | None
 ) -> PagedStatement:
-    statement = select_job_document(role).where(
-        build_visibility_condition(role), *build_search_conditions(JobModel.search_text, word_count)
-    )
-    if word_count:
-        statement = statement.where(build_prefix_condition(word_count))
+    statement = select_job_document(role).where(build_visibility_condition(role))
+    if search_scope:
+        statement = statement.where(build_search_condition(role, search_scope))
     if group:
         statement = statement.where(GROUP_CONDITIONS[group])
     if has_building:
@@ -91,21 +107,30 @@ def build_list_statement(
 
 async def list_jobs(context: Context, job_filter: JobFilter, page: PageRequest) -> Page[str]:
     """Return a page of `JobSummary` objects, each as JSON text."""
-    role = context.caller.role
-    words = build_search_parameters(JOB_NUMBER_LABEL.sub("", job_filter.search))
-    statement = build_list_statement(
-        role, job_filter.group, job_filter.building_id is not None, job_filter.supplier_id is not None, len(words)
-    )
+    words = split_search_words(JOB_NUMBER_LABEL.sub("", job_filter.search))
     parameters = {
         "user_id": context.caller.id,
         "now": context.now,
         "building_id": job_filter.building_id,
         "supplier_id": job_filter.supplier_id,
-        **words,
+        "search": " ".join(words),
     }
-    # Common words are found fastest by reading from the newest job, and rare ones through the search index.
-    async with force_custom_plans(context) if words else nullcontext():
+
+    async def fetch_page(search_scope: SearchScope | None) -> Page[str]:
+        has_building, has_supplier = job_filter.building_id is not None, job_filter.supplier_id is not None
+        statement = build_list_statement(
+            context.caller.role, job_filter.group, has_building, has_supplier, search_scope
+        )
         return await statement.fetch_page(context, page, parameters, lambda row: row.document)
+
+    if not words:
+        return await fetch_page(None)
+    # The search index returns every match, unordered, so common words fill a page faster from the newest jobs.
+    recent_page = await fetch_page(SearchScope.RECENT_JOBS)
+    if recent_page["next_cursor"]:
+        return recent_page
+    async with force_custom_plans(context):
+        return await fetch_page(SearchScope.ALL_JOBS)
 
 
 @cache

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, Text, UniqueConstraint, Uuid, text, true
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portone.core.models import Base
@@ -67,6 +67,7 @@ SEARCH_TEXT_SQL = build_folded_sql(
     "coalesce(admin_company, admin_name)",
     "damage_description",
 )
+SEARCH_TERMS_SQL = f"array_to_tsvector(extract_search_terms(ARRAY[admin_id, supplier_id], {SEARCH_TEXT_SQL}))"
 
 
 class JobModel(Base):
@@ -85,12 +86,7 @@ class JobModel(Base):
         Index("ix_jobs_open_by_building", "building_id", postgresql_where=IS_OPEN),
         # Every search reads the index's whole pending list, so the list is kept short (in kB).
         Index(
-            "ix_jobs_search",
-            "admin_id",
-            "supplier_id",
-            "search_prefixes",
-            postgresql_using="gin",
-            postgresql_with={"gin_pending_list_limit": 256},
+            "ix_jobs_search", "search_terms", postgresql_using="gin", postgresql_with={"gin_pending_list_limit": 256}
         ),
         Index(None, "offer_expires_at", postgresql_where=text("status = 'offered'")),
         Index(None, "reminder_due_at", postgresql_where=text("status = 'offered'")),
@@ -142,10 +138,8 @@ class JobModel(Base):
     admin_name: Mapped[str]
     admin_company: Mapped[str | None]
 
-    search_text: Mapped[str] = mapped_column(Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True)
-    search_prefixes: Mapped[list[str]] = mapped_column(
-        ARRAY(Text), Computed(f"extract_word_prefixes({SEARCH_TEXT_SQL})", persisted=True), deferred=True
-    )
+    # Each word is stored under both parties' IDs, so a search costs nothing for other users' jobs.
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, Computed(SEARCH_TERMS_SQL, persisted=True), deferred=True)
 
 
 JOB_COLUMNS = [column for column in JobModel.__table__.columns if column.computed is None]

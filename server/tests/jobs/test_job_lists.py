@@ -107,6 +107,25 @@ async def test_search_matches_while_a_word_is_being_typed(admin, offered_job, se
     assert await list_work_types(admin, search=search) == ["Plumbing"]
 
 
+async def test_search_ignores_the_middle_of_a_word(admin, building, supplier):
+    await admin.create_job(building, supplier, damageDescription="Sottotetto, vicino al tetraedro.")
+
+    assert await list_work_types(admin, search="tetto") == []
+
+
+@pytest.mark.parametrize("search", ["dell'acqua", "½", "a_b", "水" * 120, "tubo:* & !(x"])
+async def test_search_finds_text_with_special_characters(admin, building, supplier, search):
+    await admin.create_job(building, supplier, damageDescription=search)
+
+    assert await list_work_types(admin, search=search) == ["Plumbing"]
+
+
+async def test_search_finds_the_start_of_the_longest_possible_word(admin, building, supplier):
+    await admin.create_job(building, supplier, damageDescription="水" * 2000)
+
+    assert await list_work_types(admin, search="水水") == ["Plumbing"]
+
+
 async def test_card_of_an_active_job_names_its_last_event(admin, supplier, active_job):
     await supplier.post_action(active_job, "updates", status="started")
 
