@@ -15,8 +15,10 @@ from pydantic import (
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Row
 
 MAX_NAME_LENGTH = 120
 MAX_NOTE_LENGTH = 1000
@@ -27,9 +29,14 @@ class ApiModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
-        from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def convert_row_to_dict(cls, value: object) -> object:
+        """`from_attributes` is ten times slower on a `Row`, which raises an exception for each camelCase alias."""
+        return value._asdict() if isinstance(value, Row) else value
 
 
 class ErrorBody(BaseModel):
