@@ -83,9 +83,9 @@ async def propagate_profile_change(transaction: Transaction, previous: User, use
     is_renamed = (user.display_name, user.company) != (previous.display_name, previous.company)
     if is_renamed:
         await refresh_user_snapshots(transaction, user)
-    if user.phone != previous.phone:
+    if is_renamed or user.phone != previous.phone:
         await publish_to_linked_users(transaction, user.id, CONTACT_TOPICS)
-    elif is_renamed or user.unavailable_until != previous.unavailable_until:
+    elif user.unavailable_until != previous.unavailable_until:
         await publish_to_linked_users(transaction, user.id, [Topic.SUPPLIERS])
 
 

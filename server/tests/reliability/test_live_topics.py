@@ -89,3 +89,13 @@ async def test_removed_backup_refreshes_the_job(record_topics, admin, supplier, 
         await admin.delete(await get_link_path(admin, backup))
 
     assert "job" in topics
+
+
+async def test_renamed_backup_refreshes_the_job(record_topics, admin, supplier, building, create_linked_supplier):
+    backup = await create_linked_supplier()
+    await admin.create_job(building, supplier, fallbackSupplierIds=[backup.id])
+
+    async with record_topics(admin) as topics:
+        await backup.put("/me", **{**SUPPLIER_PROFILE, "company": "Ferri e Figli"})
+
+    assert "job" in topics
