@@ -27,7 +27,7 @@ TIME_CURSOR: TypeAdapter[tuple[Any, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 TEXT_CURSOR: TypeAdapter[tuple[Any, UUID]] = TypeAdapter(
     tuple[Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")], UUID]
 )
-END_OF_TIME = datetime(9000, 1, 1, tzinfo=UTC)
+MAX_CURSOR_TIME = datetime(9000, 1, 1, tzinfo=UTC)
 
 
 @with_config(ApiModel.model_config)
@@ -65,7 +65,7 @@ class PagedStatement:
         self._first_cursor_value: datetime | str
         if sort_column.type.python_type is datetime:
             statement = statement.where(row_key < cursor_key).order_by(sort_column.desc(), id_column.desc())
-            self._cursor_adapter, self._first_cursor_value = TIME_CURSOR, END_OF_TIME
+            self._cursor_adapter, self._first_cursor_value = TIME_CURSOR, MAX_CURSOR_TIME
         else:
             statement = statement.where(row_key > cursor_key).order_by(sort_column, id_column)
             self._cursor_adapter, self._first_cursor_value = TEXT_CURSOR, ""

@@ -13,7 +13,7 @@ MAX_LONG_EDGE = 2048
 TOO_LARGE_MESSAGE = f"A photo can be at most {MAX_LONG_EDGE} pixels on its long edge."
 THUMBNAIL_SIZE = (480, 480)
 # JFIF and colour profile segments. Any other, such as Exif or XMP, can hold a location.
-HARMLESS_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0")
+ALLOWED_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0")
 # Application and comment markers. Compressed pixel data never contains a marker.
 METADATA_MARKER = re.compile(rb"\xff[\xe0-\xef\xfe]")
 END_MARKER = b"\xff\xd9"
@@ -59,8 +59,8 @@ def has_metadata(image: JpegImageFile, content: BinaryIO) -> bool:
     """`image.applist` covers only the header, so `content` is searched for later segments and appended data."""
     content.seek(0)
     data, _, appended_data = content.read().partition(END_MARKER)
-    harmless_count = sum(segment.startswith(HARMLESS_SEGMENT_PREFIXES) for _, segment in image.applist)
-    return bool(appended_data) or len(METADATA_MARKER.findall(data)) > harmless_count
+    allowed_count = sum(segment.startswith(ALLOWED_SEGMENT_PREFIXES) for _, segment in image.applist)
+    return bool(appended_data) or len(METADATA_MARKER.findall(data)) > allowed_count
 
 
 def encode_jpeg(image: Image, quality: int) -> BinaryIO:

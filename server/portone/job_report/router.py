@@ -18,8 +18,5 @@ async def get_job_report_pdf(runtime: RuntimeDependency, caller: MemberCaller, j
     """The administrator's copy lists every offer of the job; a supplier's lists only that supplier's."""
     content = await service.load_content(runtime, caller, job_id)
     pdf = await service.render_pdf(runtime.services.file_storage, content)
-    headers = {
-        "Content-Disposition": f'attachment; filename="job-{content.job.number}-report.pdf"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="job-{content.job.number}-report.pdf"'}
     return Response(pdf, media_type="application/pdf", headers=headers)
