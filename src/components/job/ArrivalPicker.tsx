@@ -15,17 +15,16 @@ export type ArrivalSelection = number | null | undefined;
 interface ArrivalPickerProps {
   value: ArrivalSelection;
   onChange: (value: ArrivalSelection) => void;
-  /** Set to false to keep one line that scrolls sideways. */
-  wrap?: boolean;
 }
 
-export function ArrivalPicker({ value, onChange, wrap = true }: ArrivalPickerProps): ReactElement {
+export function ArrivalPicker({ value, onChange }: ArrivalPickerProps): ReactElement {
   return (
-    <ChipRow wrap={wrap}>
+    <ChipRow wrap>
       {ARRIVAL_OPTIONS.map(({ label, minutes }) => (
         <Chip
           key={label}
           label={label}
+          fill
           selected={minutes === value}
           onPress={() => onChange(minutes === value ? undefined : minutes)}
         />

@@ -12,9 +12,11 @@ interface ChipProps {
   icon?: IconName;
   /** When given, the chip is a radio button; otherwise it is a plain button. */
   selected?: boolean;
+  /** Shares the width of a wrapping row with the other chips. */
+  fill?: boolean;
 }
 
-export function Chip({ label, onPress, icon, selected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, selected, fill = false }: ChipProps): ReactElement {
   const color = selected ? 'inverse' : 'secondary';
   return (
     <Touchable
@@ -22,9 +24,9 @@ export function Chip({ label, onPress, icon, selected }: ChipProps): ReactElemen
       aria-label={label}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, fill && styles.fillingTarget]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, fill && styles.fillingChip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -69,6 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     backgroundColor: colors.control,
   },
+  fillingTarget: { flexGrow: 1 },
+  fillingChip: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   wrappingRow: {

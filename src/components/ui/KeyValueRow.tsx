@@ -21,7 +21,7 @@ export function KeyValueRow({ label, value, detail, emphasized = false, valueCol
         <AppText variant={emphasized ? 'bodyStrong' : 'callout'}>{label}</AppText>
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}
       </View>
-      <AppText variant="bodyStrong" color={valueColor} align="right" tabular style={styles.value}>
+      <AppText variant="bodyStrong" color={valueColor} align="right" tabular>
         {value}
       </AppText>
     </View>
@@ -29,7 +29,13 @@ export function KeyValueRow({ label, value, detail, emphasized = false, valueCol
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  value: { maxWidth: '65%' },
+  // A long value moves to its own line instead of squeezing the label.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexBasis: '50%' },
 });
