@@ -81,3 +81,11 @@ test('a cached open visit older than 14 hours is listed as auto-closed', async (
   expect(await screen.findByLabelText('Check-out: 22:15')).toBeOnTheScreen();
   expect(screen.getByLabelText('Duration: 14 h')).toBeOnTheScreen();
 });
+
+test('a supplier who is on site is offered the check-out', async () => {
+  const job = buildJob({ status: 'active', allowedActions: ['scan'], onSiteSince: '2027-01-05T07:15:00Z' });
+
+  await renderVisits(buildSupplier(), job, [buildOpenVisit(job)]);
+
+  expect(await screen.findByRole('button', { name: 'Scan to check out' })).toBeOnTheScreen();
+});

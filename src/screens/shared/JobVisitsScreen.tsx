@@ -4,6 +4,7 @@ import { JobSectionHeader } from '../../components/job/JobSectionHeader';
 import { EmptyState, PagedList, Screen } from '../../components/ui';
 import { JobVisitTotals } from '../../components/visit/JobVisitTotals';
 import { OnSiteCard } from '../../components/visit/OnSiteCard';
+import { ScanBar } from '../../components/visit/ScanBar';
 import { VisitCard } from '../../components/visit/VisitCard';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
@@ -27,8 +28,13 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
     </>
   );
 
+  // The scanner takes this screen's place, so that it returns to the job.
+  const scanBar = job?.allowedActions.includes('scan') && (
+    <ScanBar job={job} onPress={() => navigation.replace('Scanner', { jobId })} />
+  );
+
   return (
-    <Screen header={<JobSectionHeader jobId={jobId} title={getVisitsTitle(isSupplier)} />}>
+    <Screen header={<JobSectionHeader jobId={jobId} title={getVisitsTitle(isSupplier)} />} footer={scanBar}>
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}
@@ -40,15 +46,6 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
             icon="time"
             title="No visits recorded"
             message={`A visit starts when ${isSupplier ? 'you scan' : 'the supplier scans'} the QR code above the building’s nameplate.`}
-            action={
-              job?.allowedActions.includes('scan')
-                ? {
-                    label: 'Open the scanner',
-                    icon: 'qr-code',
-                    onPress: () => navigation.replace('Scanner', { jobId }),
-                  }
-                : undefined
-            }
           />
         }
       />

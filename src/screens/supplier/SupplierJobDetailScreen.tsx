@@ -7,7 +7,7 @@ import { JobStatusTag } from '../../components/job/JobTags';
 import { OfferDeadline } from '../../components/job/OfferDeadline';
 import { SupplierJobContent } from '../../components/job/SupplierJobContent';
 import { ActionBar, Button, DetailHeader, ScrollScreen, SectionHeader } from '../../components/ui';
-import { ScanButton } from '../../components/visit/ScanButton';
+import { ScanBar } from '../../components/visit/ScanBar';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useAcceptJob } from '../../hooks/job/useJobActions';
 import { useMarkOfferSeen } from '../../hooks/job/useMarkOfferSeen';
@@ -45,7 +45,7 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
       summary={
         <>
           <SectionHeader title="I can be there in (optional)" variant="field" />
-          <ArrivalPicker value={arrivalMinutes} onChange={setArrivalMinutes} wrap={false} />
+          <ArrivalPicker value={arrivalMinutes} onChange={setArrivalMinutes} />
         </>
       }
       secondary={
@@ -61,9 +61,7 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
     </ActionBar>
   );
   const scanBar = job.allowedActions.includes('scan') && (
-    <ActionBar>
-      <ScanButton job={job} />
-    </ActionBar>
+    <ScanBar job={job} onPress={() => navigation.navigate('Scanner', { jobId })} />
   );
 
   return (
