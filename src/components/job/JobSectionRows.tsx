@@ -72,7 +72,7 @@ export function JobSectionRows({ job, totals, pendingCounts }: JobSectionRowsPro
       <ListRow
         icon="chatbubbles"
         title="Updates"
-        subtitle={totals.updates && describeUpdates(totals.updates)}
+        subtitle={totals.updates && describeUpdates(totals.updates, job)}
         onPress={() => navigation.navigate('Updates', params)}
       >
         {renderPendingTag(pendingCounts?.updates)}
@@ -80,7 +80,7 @@ export function JobSectionRows({ job, totals, pendingCounts }: JobSectionRowsPro
       <ListRow
         icon="list"
         title="Work report"
-        subtitle={totals.report && describeReport(totals.report, formatters)}
+        subtitle={totals.report && describeReport(totals.report, job, formatters)}
         onPress={() => navigation.navigate('WorkReport', params)}
       >
         {renderPendingTag(pendingCounts?.report)}

@@ -1,4 +1,4 @@
-import type { Job, JobDuvri, ReportTotals, StatementState, UpdateTotals } from '../../types/api';
+import type { Job, JobDuvri, JobSummary, ReportTotals, StatementState, UpdateTotals } from '../../types/api';
 import { formatDate, formatDuration } from '../../utils/dates';
 import type { Formatters } from '../../utils/numbers';
 import { PROGRESS_STATUS_LABELS } from '../../utils/progressStatus';
@@ -10,6 +10,11 @@ const STATEMENT_STATE_LABELS: Record<StatementState, string> = {
   returned: 'Returned',
 };
 
+/** Adds "yet" to `text` unless the job has ended. */
+function describeAbsence(text: string, closedAt: string | null): string {
+  return closedAt === null ? `${text} yet` : text;
+}
+
 export function describeDuvri(duvri: JobDuvri | null): string {
   if (duvri === null) {
     return 'None on file for this building';
@@ -17,9 +22,9 @@ export function describeDuvri(duvri: JobDuvri | null): string {
   return joinParts(duvri.ackAt ? 'Read' : 'Not read yet', `version of ${formatDate(duvri.uploadedAt)}`);
 }
 
-export function describeVisits({ visits, onSiteSince }: Job): string {
+export function describeVisits({ visits, onSiteSince, closedAt }: Job): string {
   if (visits.count === 0) {
-    return 'None yet';
+    return describeAbsence('None', closedAt);
   }
   return joinParts(
     formatCount(visits.count, 'visit'),
@@ -29,15 +34,19 @@ export function describeVisits({ visits, onSiteSince }: Job): string {
   );
 }
 
-export function describeUpdates({ lastStatus, photoCount }: UpdateTotals): string {
+export function describeUpdates({ lastStatus, photoCount }: UpdateTotals, { closedAt }: JobSummary): string {
   return lastStatus
     ? joinParts(PROGRESS_STATUS_LABELS[lastStatus], photoCount > 0 && formatCount(photoCount, 'photo'))
-    : 'None yet';
+    : describeAbsence('None', closedAt);
 }
 
-export function describeReport(report: ReportTotals, { formatHours, formatMoney }: Formatters): string {
+export function describeReport(
+  report: ReportTotals,
+  { closedAt }: JobSummary,
+  { formatHours, formatMoney }: Formatters,
+): string {
   return report.lineCount === 0
-    ? 'No hours or materials yet'
+    ? describeAbsence('No hours or materials', closedAt)
     : joinParts(formatHours(report.labourHours), `${formatMoney(report.materialsCents)} materials`);
 }
 

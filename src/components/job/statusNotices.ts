@@ -56,7 +56,9 @@ function getActiveNotice(job: JobPreview, now: Date): NoticeProps {
     return getReturnedNotice(job.returnComment);
   }
   if (job.visits?.count) {
-    const message = job.updates?.count ? `Last update: ${describeUpdates(job.updates)}` : 'Not on site at the moment';
+    const message = job.updates?.count
+      ? `Last update: ${describeUpdates(job.updates, job)}`
+      : 'Not on site at the moment';
     return { tone: 'active', title: 'Work under way', message };
   }
   const replySeconds = getElapsedSeconds(job.createdAt, job.acceptedAt ?? now);

@@ -72,7 +72,7 @@ function SupplierDetail({ link, query, onRemove }: SupplierDetailProps): ReactEl
       <JobHistoryList
         filters={{ supplierId }}
         header={overview}
-        emptyMessage="A job appears here unless it has moved to another supplier."
+        emptyMessage="Jobs that this supplier holds or has finished appear here."
       />
     </Screen>
   );
