@@ -3,7 +3,7 @@ import gc
 import uvicorn
 from fastapi import FastAPI
 
-# Clients send only their token on the socket.
+# Clients send only their token and push acknowledgements on the socket.
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
 GARBAGE_COLLECTION_THRESHOLD = 20_000
 
