@@ -68,6 +68,16 @@ test('new job', async ({ arrange, browser, clock, openPhone }) => {
   await captureScreen(page, 'new-job-discard');
 });
 
+test('new job while photos are being added', async ({ arrange, openPhone }) => {
+  const { admin } = await createStudio(arrange, false);
+  const { page } = await openPhone(admin);
+  await fillJob(page);
+  await getButton(page, 'Add photos').click();
+  await Promise.all([page.waitForEvent('filechooser'), getButton(page, /Choose from gallery/).click()]);
+  await expect(page.getByText('Adding your photos…')).toBeVisible();
+  await captureScreen(page, 'new-job-adding-photos');
+});
+
 test('new job with photos', async ({ arrange, browser, openPhone }) => {
   const { admin } = await createStudio(arrange, false);
   const phone = await openPhone(admin);
