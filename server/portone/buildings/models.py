@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portone.core.models import Base
@@ -21,6 +21,8 @@ class BuildingModel(Base):
     province: Mapped[str]
     access_notes: Mapped[str | None]
     qr_token: Mapped[str] = mapped_column(unique=True)
+    # Set with the first version, since no version is ever removed. It saves a join per building in counts.
+    has_duvri: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
     # Starts with the name, so it is also the alphabetical sort key.

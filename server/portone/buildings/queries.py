@@ -18,12 +18,11 @@ from portone.jobs.models import OPEN_STATUSES, JobModel
 from portone.statements.models import StatementModel, StatementState
 
 IS_OWN_BUILDING = BuildingModel.admin_id == bindparam("user_id")
-IS_CURRENT_DUVRI = (DuvriVersionModel.building_id == BuildingModel.id, DuvriVersionModel.current)
-HAS_NO_DUVRI = ~exists().where(*IS_CURRENT_DUVRI)
+HAS_NO_DUVRI = ~BuildingModel.has_duvri
 
 CURRENT_DUVRI = select(
     build_json_object(**{name: getattr(DuvriVersionModel, name) for name in DuvriVersion.model_fields})
-).where(*IS_CURRENT_DUVRI)
+).where(DuvriVersionModel.building_id == BuildingModel.id, DuvriVersionModel.current)
 OPEN_JOB_COUNT = select(func.count()).where(
     JobModel.building_id == BuildingModel.id, build_in_condition(JobModel.status, *OPEN_STATUSES)
 )

@@ -55,7 +55,7 @@ async def delete_building(context: Context, building_id: UUID) -> None:
     await publish_building_change(context)
 
 
-async def update_building_row(context: Context, building_id: UUID, values: dict[str, str | None]) -> Record:
+async def update_building_row(context: Context, building_id: UUID, values: dict[str, object]) -> Record:
     building = await context.fetch_optional(
         update(BuildingModel)
         .where(BuildingModel.id == building_id, BuildingModel.admin_id == context.caller.id)

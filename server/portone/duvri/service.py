@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, insert, select, update
 from portone.accounts.locks import lock_user
 from portone.accounts.sessions import Context
 from portone.buildings.queries import check_building_owner
-from portone.buildings.service import publish_building_change
+from portone.buildings.service import update_building_row
 from portone.core.database import Record, Transaction
 from portone.core.errors import ConflictError
 from portone.core.paging import Page, PagedStatement, PageRequest
@@ -73,7 +73,7 @@ async def add_version(context: Context, building_id: UUID, file_key: UUID) -> Du
         update(DuvriVersionModel).where(is_in_building, DuvriVersionModel.current).values(current=False)
     )
     await context.execute(insert(DuvriVersionModel).values(version.model_dump()))
-    await publish_building_change(context)
+    await update_building_row(context, building_id, {"has_duvri": True})
     await announce_new_version(context, building_id)
     return version
 

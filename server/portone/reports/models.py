@@ -19,7 +19,14 @@ class ReportLineModel(Base):
 
     __tablename__ = "report_lines"
     __table_args__ = (
-        Index(None, "supplier_id", "updated_at", postgresql_where=text("kind = 'material' AND deleted_at IS NULL")),
+        # Material suggestions read this index alone.
+        Index(
+            None,
+            "supplier_id",
+            "updated_at",
+            postgresql_where=text("kind = 'material' AND deleted_at IS NULL"),
+            postgresql_include=["description", "unit", "unit_price_cents"],
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -16,7 +16,13 @@ IS_LINE_OF_JOB = (ReportLineModel.job_id == bindparam("job_id"), ReportLineModel
 SELECT_LINES = select(ReportLineModel).where(*IS_LINE_OF_JOB).order_by(ReportLineModel.created_at, ReportLineModel.id)
 
 RECENT_MATERIALS = (
-    select(ReportLineModel, func.lower(ReportLineModel.description).label("material_key"))
+    select(
+        ReportLineModel.description,
+        ReportLineModel.unit,
+        ReportLineModel.unit_price_cents,
+        ReportLineModel.updated_at,
+        func.lower(ReportLineModel.description).label("material_key"),
+    )
     .where(ReportLineModel.supplier_id == bindparam("user_id"), ReportLineModel.deleted_at.is_(None))
     .where(build_in_condition(ReportLineModel.kind, LineKind.MATERIAL))
     .order_by(ReportLineModel.updated_at.desc())

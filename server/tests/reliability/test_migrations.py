@@ -77,6 +77,12 @@ async def test_records_of_the_first_release_work_after_the_upgrade(upgraded_clie
     assert next_job["number"] == 2
 
 
+async def test_building_of_the_first_release_counts_as_having_its_duvri(upgraded_client):
+    admin = await sign_in(upgraded_client, "giulia.bianchi@example.com")
+
+    assert await admin.get("/buildings/counts") == {"total": 1, "withoutDuvri": 0}
+
+
 def test_migrations_can_be_reverted(first_release_url):
     upgrade_database(first_release_url)
 
