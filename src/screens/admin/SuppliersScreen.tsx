@@ -1,19 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { DirectoryScreen } from '../../components/directory/DirectoryScreen';
 import { SupplierLinkCard } from '../../components/supplier/SupplierLinkCard';
-import {
-  CardListSkeleton,
-  CountTile,
-  CountTileRow,
-  EmptyState,
-  FloatingButton,
-  PagedList,
-  Screen,
-  SearchField,
-  SectionHeader,
-  TabHeader,
-} from '../../components/ui';
+import { CountTile, CountTileRow, TabHeader } from '../../components/ui';
 import { useSupplierCounts, useSupplierList } from '../../hooks/supplier/useSuppliers';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { LinkStatus } from '../../types/api';
@@ -36,9 +26,7 @@ export function SuppliersScreen(): ReactElement {
   const [status, setStatus] = useState<LinkStatus>();
   const list = useSupplierList({ search, status });
   const { data: counts } = useSupplierCounts();
-  const hasNoSuppliers = counts?.active === 0 && counts.invited === 0 && list.items.length === 0;
   const filter = STATUS_FILTERS.find((candidate) => candidate.status === status);
-  const addAction = { label: 'Add supplier', icon: 'add', onPress: () => navigation.navigate('SupplierForm') } as const;
 
   const header = (
     <TabHeader overline="The firms that you work with" title="Suppliers">
@@ -59,44 +47,31 @@ export function SuppliersScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} floatingAction={!hasNoSuppliers && <FloatingButton {...addAction} />}>
-      <PagedList
-        {...list}
-        getKey={(link) => link.id}
-        renderItem={(link) => <SupplierLinkCard link={link} />}
-        searchText={search}
-        skeleton={<CardListSkeleton hasTags />}
-        header={
-          (!hasNoSuppliers || searchText !== '') && (
-            <>
-              <SearchField
-                label="Search suppliers"
-                placeholder="Search by name or trade"
-                value={searchText}
-                onChangeText={setSearchText}
-              />
-              {filter && (
-                <SectionHeader
-                  title={filter.label}
-                  action={{ label: 'Show all', onPress: () => setStatus(undefined) }}
-                />
-              )}
-            </>
-          )
+    <DirectoryScreen
+      header={header}
+      list={list}
+      renderItem={(link) => <SupplierLinkCard link={link} />}
+      totalCount={counts && counts.active + counts.invited}
+      searchField={{
+        label: 'Search suppliers',
+        placeholder: 'Search by name or trade',
+        value: searchText,
+        onChangeText: setSearchText,
+      }}
+      search={search}
+      filter={
+        filter && {
+          title: filter.label,
+          emptyState: { icon: filter.icon, tone: filter.tone, title: filter.emptyTitle },
+          onClear: () => setStatus(undefined),
         }
-        empty={
-          filter && !hasNoSuppliers ? (
-            <EmptyState icon={filter.icon} tone={filter.tone} title={filter.emptyTitle} />
-          ) : (
-            <EmptyState
-              icon="people"
-              title="No suppliers yet"
-              message="Add your plumber or electrician by e-mail address, so that they are ready for the next urgent job."
-              action={addAction}
-            />
-          )
-        }
-      />
-    </Screen>
+      }
+      addAction={{ label: 'Add supplier', icon: 'add', onPress: () => navigation.navigate('SupplierForm') }}
+      emptyState={{
+        icon: 'people',
+        title: 'No suppliers yet',
+        message: 'Add your plumber or electrician by e-mail address, so that they are ready for the next urgent job.',
+      }}
+    />
   );
 }
