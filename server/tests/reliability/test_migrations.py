@@ -83,6 +83,12 @@ async def test_building_of_the_first_release_counts_as_having_its_duvri(upgraded
     assert await admin.get("/buildings/counts") == {"total": 1, "withoutDuvri": 0}
 
 
+async def test_job_of_the_first_release_is_found_by_search(upgraded_client):
+    admin = await sign_in(upgraded_client, "giulia.bianchi@example.com")
+
+    assert [job["number"] for job in (await admin.get("/jobs", search="forli"))["items"]] == [1]
+
+
 def test_migrations_can_be_reverted(first_release_url):
     upgrade_database(first_release_url)
 
