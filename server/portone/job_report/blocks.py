@@ -18,7 +18,7 @@ PHOTO_HEIGHT = 108
 PHOTO_GAP = 6
 # Room for a heading, a table header and its first row.
 MIN_SECTION_HEIGHT = 110
-# A table row must fit on a page, which limits the characters that the names of symbols may add to a cell.
+# A table row must fit on a page, which limits the characters that spelling missing glyphs may add to a cell.
 MAX_ADDED_LENGTH = 120
 
 
@@ -29,13 +29,13 @@ def escape_text(text: str) -> str:
 def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
     """Show `text` literally. Line breaks become spaces, which keeps any table row shorter than a page."""
     text = glyphs.normalize_text(text)
-    named_text = glyphs.name_missing_symbols(text)
-    return Paragraph(escape_text(named_text if len(named_text) - len(text) <= MAX_ADDED_LENGTH else text), style)
+    spelled_text = glyphs.spell_missing_glyphs(text)
+    return Paragraph(escape_text(spelled_text if len(spelled_text) - len(text) <= MAX_ADDED_LENGTH else text), style)
 
 
 def build_multiline_text(text: str) -> Paragraph:
     """Show `text` literally, with its line breaks. It can span pages, so it must not be put in a table."""
-    lines = glyphs.name_missing_symbols(glyphs.normalize_text(text)).splitlines()
+    lines = glyphs.spell_missing_glyphs(glyphs.normalize_text(text)).splitlines()
     return Paragraph("<br/>".join(escape_text(line) for line in lines), theme.BODY)
 
 

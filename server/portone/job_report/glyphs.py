@@ -2,6 +2,9 @@
 
 import re
 import unicodedata
+from itertools import groupby
+
+from anyascii import anyascii
 
 from portone.job_report import theme
 
@@ -18,14 +21,18 @@ def has_glyph(character: str) -> bool:
     return character.isspace() or ord(character) in theme.load_font(theme.REGULAR_FONT).face.charToGlyph
 
 
-def name_missing_symbols(text: str) -> str:
-    """Replace each symbol that has no glyph by its Unicode name, such as [thumbs up sign]."""
-    return "".join(
-        f"[{unicodedata.name(character).lower()}]"
-        if unicodedata.category(character) == "So" and not has_glyph(character)
-        else character
-        for character in text
-    )
+def spell_run(characters: str) -> str:
+    """Return the Unicode names of symbols, such as [thumbs up sign], or the transliteration of a script."""
+    if all(unicodedata.category(character) == "So" for character in characters):
+        return "".join(f"[{unicodedata.name(character).lower()}]" for character in characters)
+    transliteration = anyascii(characters)
+    return f"[{transliteration}]" if transliteration else characters
+
+
+def spell_missing_glyphs(text: str) -> str:
+    """Replace each run of characters that have no glyph by Latin letters in brackets."""
+    runs = ((is_printable, "".join(run)) for is_printable, run in groupby(text, has_glyph))
+    return "".join(run if is_printable else spell_run(run) for is_printable, run in runs)
 
 
 def replace_missing_glyphs(text: str) -> str:

@@ -71,7 +71,8 @@ async def test_user_text_is_printed_literally(admin, create_linked_supplier, tex
         ("Wet \u26a0\ufe0f.", "Wet [warning sign]."),
         ("\U0001f468\u200d\U0001f527.", "[man][wrench]."),
         ("Step 1\ufe0f\u20e3.", "Step 1."),
-        ("\u6c34.", "\ufffd."),
+        ("\u6f0f\u6c34.", "[LouShui]."),
+        ("\ue000.", "\ufffd."),
     ],
 )
 async def test_character_without_a_glyph_of_its_own_does_not_vanish(admin, building, supplier, typed, printed):
