@@ -2,6 +2,7 @@ import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/
 
 import { buildAdmin, buildBuilding, createMemoryServer, HttpError } from '../../dev/memoryServer';
 import { createMemoryServices } from '../../dev/testing/memoryServices';
+import { pressButton } from '../testing/controls';
 import { renderApp, renderTab, stopApp } from '../testing/render';
 
 const CACHE_KEY = `read-cache.${buildAdmin().id}`;
@@ -19,8 +20,8 @@ async function startWithCachedBuilding() {
 
 async function signOut() {
   await userEvent.press(screen.getByLabelText('Profile'));
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Continue with Google' });
 }
 

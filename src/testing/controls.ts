@@ -1,8 +1,18 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
-/** Waits for the control, then presses it. */
+function acceptsTouches(element: ReactTestInstance | null): boolean {
+  return (
+    element === null ||
+    (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && acceptsTouches(element.parent))
+  );
+}
+
+/** Waits until the control exists and accepts touches, which a sheet's footer does once it has opened, then presses it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await waitFor(() => expect(acceptsTouches(screen.getByRole(role, { name }))).toBe(true));
+  await userEvent.press(screen.getByRole(role, { name }));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

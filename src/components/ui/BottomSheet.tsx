@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { colors, layout, radius, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsSettled } from './useIsSettled';
 
 export interface SheetProps {
   visible: boolean;
@@ -64,6 +65,8 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  // The second tap of a double tap must not press the footer of a sheet that is opening or closing.
+  const isSettled = useIsSettled(visible);
   // onModalHide precedes iOS's dismissal of the view controller, which would take a newly presented one with it.
   const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
@@ -100,7 +103,7 @@ export function BottomSheet({
             <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
           </View>
           {scrollable ? <SheetContent>{children}</SheetContent> : <View style={styles.fill}>{children}</View>}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, !isSettled && styles.untouchable]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -130,5 +133,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  untouchable: { pointerEvents: 'none' },
   footer: { gap: spacing.sm, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
 });

@@ -1,7 +1,8 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/controls';
 import { DiscardGuard } from './DiscardGuard';
 
 jest.useFakeTimers();
@@ -28,13 +29,13 @@ test('a form without changes closes at once', () => {
 
 test('Keep editing leaves the form open', async () => {
   const navigation = renderFormAndGoBack(true);
-  fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  await pressButton('Keep editing');
   await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
   expect(navigation.getCurrentRoute().name).toBe('Form');
 });
 
 test('Discard closes the form', async () => {
   const navigation = renderFormAndGoBack(true);
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('List'));
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildJob, CREATED_AT, createMemoryServer } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 const ACCEPTED = { status: 'active', seenAt: CREATED_AT, acceptedAt: '2027-01-04T09:02:00Z' };
@@ -73,9 +74,9 @@ test('Close job is disabled with its reason before a statement exists', async ()
 test('cancelling sends the reason and shows the cancelled job', async () => {
   const { server } = await renderJob(buildJob({ allowedActions: ['cancel'] }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel job' }));
+  await pressButton('Cancel job');
   await userEvent.press(screen.getByRole('radio', { name: 'Sent by mistake' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, cancel job' }));
+  await pressButton('Yes, cancel job');
 
   expect(await screen.findByText('Job cancelled')).toBeOnTheScreen();
   expect(server.getRequests('POST', '/jobs/{id}/cancel')).toMatchObject([{ body: { reason: 'Sent by mistake' } }]);
@@ -100,7 +101,7 @@ test('Close job shows the total before it approves the statement', async () => {
     buildJob({ ...ACCEPTED, status: 'submitted', statement, allowedActions: ['approve_statement'] }),
   );
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close job' }));
+  await pressButton('Close job');
 
   expect(screen.getByRole('button', { name: 'Approve and close' })).toBeOnTheScreen();
   const [sheet] = screen.getAllByLabelText('Close this job?');

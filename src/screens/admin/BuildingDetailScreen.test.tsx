@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBuilding, buildJob, createMemoryServer } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 function renderBuilding(building, jobs = []) {
@@ -43,8 +44,8 @@ test('a building with jobs cannot be deleted', async () => {
 test('deleting a building closes its screen', async () => {
   const { server, services } = await renderBuilding(buildBuilding());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete building' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, delete' }));
+  await pressButton('Delete building');
+  await pressButton('Yes, delete');
 
   await waitFor(() => expect(services.snackbar.show).toHaveBeenCalledWith('Building deleted'));
   expect(server.records.buildings).toEqual([]);

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg from 'react-native-svg';
 
 import { buildBuilding, createMemoryServer } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 async function renderQrCode(building = buildBuilding()) {
@@ -20,7 +21,7 @@ test('the image of the code on screen is shared under the name of the building',
   const { services } = await renderQrCode();
   screen.UNSAFE_getByType(Svg).instance.toDataURL = (callback) => callback('UE5H');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Share image' }));
+  await pressButton('Share image');
 
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
@@ -32,7 +33,7 @@ test('the image of the code on screen is shared under the name of the building',
 test('the sheet holds the name and address as text, never as markup', async () => {
   const { services } = await renderQrCode(buildBuilding({ name: '<b>Libertà</b> & C.', street: 'Via "Roma" <1>' }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Printable PDF' }));
+  await pressButton('Printable PDF');
 
   await waitFor(() => expect(services.print.sharePdf).toHaveBeenCalled());
   const [html] = jest.mocked(services.print.sharePdf).mock.lastCall;
@@ -45,7 +46,7 @@ test('a sheet that cannot be created is reported', async () => {
   const { services } = await renderQrCode();
   jest.mocked(services.print.sharePdf).mockRejectedValue(new Error('No space left on device'));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Printable PDF' }));
+  await pressButton('Printable PDF');
 
   await waitFor(() =>
     expect(services.snackbar.show).toHaveBeenCalledWith('The sheet could not be created. Try again.'),
@@ -57,9 +58,9 @@ test('the code is replaced only after a confirmation', async () => {
   const { server } = await renderQrCode(building);
   const oldText = getDrawnText();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Replace this code' }));
+  await pressButton('Replace this code');
   expect(server.getRequests('POST', '/buildings/{id}/qr-token')).toEqual([]);
-  await userEvent.press(screen.getByRole('button', { name: 'Replace code' }));
+  await pressButton('Replace code');
 
   await waitFor(() => expect(getDrawnText()).not.toBe(oldText));
   expect(getDrawnText()).toBe(`b1:${building.qrToken}`);

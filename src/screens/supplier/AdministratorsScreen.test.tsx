@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAdministratorLink, buildSupplier, createMemoryServer, HttpError } from '../../../dev/memoryServer';
+import { pressButton } from '../../testing/controls';
 import { renderScreen } from '../../testing/render';
 
 function createServer() {
@@ -9,8 +10,8 @@ function createServer() {
 
 async function removeAdministrator(server) {
   await renderScreen('Administrators', undefined, { server });
-  await userEvent.press(await screen.findByRole('button', { name: 'Remove Studio Bianchi' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, remove' }));
+  await pressButton('Remove Studio Bianchi');
+  await pressButton('Yes, remove');
 }
 
 test('a removed administrator leaves the list', async () => {

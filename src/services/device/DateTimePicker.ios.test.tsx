@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/controls';
 import { DateTimePicker } from './DateTimePicker';
 
 const chosenDate = new Date(2027, 2, 15);
@@ -20,7 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 test('Done confirms the chosen date', async () => {
   renderAndChooseDate();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 
   await waitFor(() => expect(onConfirm).toHaveBeenCalledWith(chosenDate));
 });
@@ -28,7 +29,7 @@ test('Done confirms the chosen date', async () => {
 test('Close discards the chosen date', async () => {
   renderAndChooseDate();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   await waitFor(() => expect(onCancel).toHaveBeenCalledTimes(1));
   expect(onConfirm).not.toHaveBeenCalled();
