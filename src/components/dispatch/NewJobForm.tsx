@@ -11,6 +11,7 @@ import { spacing } from '../../theme';
 import type { Urgency } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { MAX_NOTE_LENGTH } from '../../utils/validation';
+import { FileImportGuard } from '../file/FileImportGuard';
 import { WorkTypeField } from '../form/WorkTypeField';
 import { Banner, Button, FormScreen, FormTextField, Notice, SegmentedControl, type SegmentOption } from '../ui';
 import { BackupSuppliersField } from './BackupSuppliersField';
@@ -59,7 +60,7 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
         <NewJobHeader
           hasDraft={savedAt !== null}
           hasSaveFailed={hasSaveFailed}
-          isSending={sender.isSending}
+          isBusy={sender.isSending || photoPicker.isAdding}
           onDiscard={discardDraft}
         />
       }
@@ -127,6 +128,7 @@ export function NewJobForm({ controller, selection, sender }: NewJobFormProps): 
           />
         )}
       </View>
+      <FileImportGuard isAdding={photoPicker.isAdding} />
     </FormScreen>
   );
 }

@@ -6,11 +6,12 @@ import { ConfirmSheet, DetailHeader, IconButton } from '../ui';
 interface NewJobHeaderProps {
   hasDraft: boolean;
   hasSaveFailed: boolean;
-  isSending: boolean;
+  /** Whether the draft is being sent or photos are being added to it. */
+  isBusy: boolean;
   onDiscard: () => void;
 }
 
-export function NewJobHeader({ hasDraft, hasSaveFailed, isSending, onDiscard }: NewJobHeaderProps): ReactElement {
+export function NewJobHeader({ hasDraft, hasSaveFailed, isBusy, onDiscard }: NewJobHeaderProps): ReactElement {
   const { requestConfirmation, sheetProps } = useConfirmation(onDiscard);
   const saveStatus = hasSaveFailed ? 'Draft not saved' : 'Draft saved';
   return (
@@ -25,7 +26,7 @@ export function NewJobHeader({ hasDraft, hasSaveFailed, isSending, onDiscard }: 
               icon="trash-outline"
               label="Discard draft"
               color="secondary"
-              disabled={isSending}
+              disabled={isBusy}
               onPress={requestConfirmation}
             />
           )

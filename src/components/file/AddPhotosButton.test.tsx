@@ -46,6 +46,16 @@ test('gallery photos are limited to the remaining count and copied to durable st
   expect(await Promise.all(photos.map((photo) => files.find(photo.localFile)))).toMatchObject([{ name: 'first.jpg' }]);
 });
 
+test('an unreadable photo is reported, and the others are added', async () => {
+  const { photoPicker } = await renderButton();
+  photoPicker.pickPhotos.mockResolvedValue([null, buildPickedPhoto('second.jpg')]);
+
+  await chooseOrigin(/Choose from gallery/);
+
+  expect(await screen.findByText(/^A photo could not be added/)).toBeOnTheScreen();
+  await waitFor(() => expect(onAdd.mock.lastCall).toMatchObject([[{ localFile: { name: 'second.jpg' } }]]));
+});
+
 test('at ten photos, the limit replaces the button', async () => {
   await renderButton({ photoCount: 10 });
 

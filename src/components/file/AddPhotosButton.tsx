@@ -44,7 +44,7 @@ export function AddPhotosButton({ picker, variant = 'text' }: AddPhotosButtonPro
       {failure === 'unreadable' && (
         <Notice
           tone="danger"
-          message="A photo could not be added. Check that the phone has free space, and try again."
+          message="A photo could not be added. It may be damaged, or the phone may be out of space."
         />
       )}
       {remainingCount > 0 ? (

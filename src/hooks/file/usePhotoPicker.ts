@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import type { LocalFile } from '../../services/device/types';
+import type { PickedPhoto } from '../../services/device/types';
 import type { LocalPhoto } from '../../types/photo';
 
 export const MAX_PHOTO_COUNT = 10;
@@ -35,7 +35,7 @@ export function usePhotoPicker({ directory, photoCount, onAdd }: PhotoPickerOpti
   const [failure, setFailure] = useState<PhotoPickerResult['failure']>(null);
   const remainingCount = MAX_PHOTO_COUNT - photoCount;
 
-  async function importPhotos(getPhotos: () => Promise<LocalFile[]>): Promise<void> {
+  async function importPhotos(getPhotos: () => Promise<PickedPhoto[]>): Promise<void> {
     setFailure(null);
     setIsAdding(true);
     const photos: LocalPhoto[] = [];
@@ -43,7 +43,11 @@ export function usePhotoPicker({ directory, photoCount, onAdd }: PhotoPickerOpti
       await durableStorage.setItem(OPEN_PICKER_KEY, directory);
       const pickedFiles = await getPhotos().finally(() => durableStorage.removeItem(OPEN_PICKER_KEY));
       for (const file of pickedFiles.slice(0, remainingCount)) {
-        photos.push({ fileKey: randomUUID(), localFile: await files.save(file, directory) });
+        if (file === null) {
+          setFailure('unreadable');
+        } else {
+          photos.push({ fileKey: randomUUID(), localFile: await files.save(file, directory) });
+        }
       }
     } catch {
       setFailure('unreadable');
@@ -54,7 +58,7 @@ export function usePhotoPicker({ directory, photoCount, onAdd }: PhotoPickerOpti
     setIsAdding(false);
   }
 
-  async function takePhoto(): Promise<LocalFile[]> {
+  async function takePhoto(): Promise<PickedPhoto[]> {
     const result = await photoPicker.takePhoto();
     if (result.status === 'denied') {
       setFailure('cameraDenied');

@@ -82,6 +82,19 @@ test('the job cannot be sent while its photos are being added', async () => {
   expect(screen.getByRole('button', { name: 'Send to Idraulica Ferri' })).toBeDisabled();
 });
 
+test('the form stays open while its photos are being added', async () => {
+  const { services } = await startDraft();
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined));
+  await pressButton('Add photos');
+  await pressButton(/Choose from gallery/);
+  await screen.findByText('Adding your photos…');
+
+  await pressButton('Close');
+
+  expect(services.snackbar.show).toHaveBeenCalledWith('One moment: your files are being added.');
+  expect(getDamageField()).toBeOnTheScreen();
+});
+
 test('sending deletes the draft and its photos', async () => {
   const environment = await startDraft();
   environment.server.addRoute('POST', '/files', () => ({}));

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import * as Yup from 'yup';
 
+import { FileImportGuard } from '../../components/file/FileImportGuard';
 import { ApiForm } from '../../components/form/ApiForm';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { JobSectionHeader } from '../../components/job/JobSectionHeader';
@@ -78,6 +79,7 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
                   icon="trash-outline"
                   label="Discard draft"
                   color="secondary"
+                  disabled={isAddingFiles}
                   onPress={confirmation.requestConfirmation}
                 />
               )
@@ -108,6 +110,7 @@ export function UpdateComposerScreen({ navigation, route }: RootStackScreenProps
         />
         <AttachmentFields attachments={attachments} onRemove={editor.removeAttachment} />
       </FormScreen>
+      <FileImportGuard isAdding={isAddingFiles} />
       <DraftSaver onChange={editor.saveText} />
       <DeletionSheet
         {...confirmation.sheetProps}

@@ -46,6 +46,12 @@ test.each([
   ]);
 });
 
+test('an unreadable photo does not discard the others', async () => {
+  nativePicker.launchImageLibraryAsync.mockResolvedValue(createResult('truncated.jpeg', '800x600.png'));
+
+  expect(await photoPicker.pickPhotos(10)).toMatchObject([null, { uri: '800x600.jpeg' }]);
+});
+
 test('returns at most maxCount photos when the system picker ignores the limit', async () => {
   nativePicker.launchImageLibraryAsync.mockResolvedValue(createResult('1x1.png', '2x2.png', '3x3.png'));
 

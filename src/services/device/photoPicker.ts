@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { LocalFile, PhotoPicker } from './types';
+import type { LocalFile, PhotoPicker, PickedPhoto } from './types';
 
 const MAX_LONG_EDGE = 2048;
 const JPEG_QUALITY = 0.8;
@@ -37,12 +37,16 @@ async function convertToJpeg(uri: string): Promise<string> {
 }
 
 export function createPhotoPicker(getFileSize: (uri: string) => Promise<number>): PhotoPicker {
+  async function convertAsset(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+    const uri = await convertToJpeg(asset.uri);
+    return { uri, name: `${randomUUID()}.jpg`, mimeType: 'image/jpeg', sizeBytes: await getFileSize(uri) };
+  }
+
   // One at a time: a decoded camera photo takes 50 MB or more.
-  async function convertAssets(assets: ImagePicker.ImagePickerAsset[] | null): Promise<LocalFile[]> {
-    const photos: LocalFile[] = [];
+  async function convertAssets(assets: ImagePicker.ImagePickerAsset[] | null): Promise<PickedPhoto[]> {
+    const photos: PickedPhoto[] = [];
     for (const asset of assets ?? []) {
-      const uri = await convertToJpeg(asset.uri);
-      photos.push({ uri, name: `${randomUUID()}.jpg`, mimeType: 'image/jpeg', sizeBytes: await getFileSize(uri) });
+      photos.push(await convertAsset(asset).catch(() => null));
     }
     return photos;
   }

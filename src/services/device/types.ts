@@ -78,15 +78,18 @@ export interface FileStore {
   appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
 }
 
-/** `photos` holds upright JPEG files with a long edge of at most 2048 px. It is empty if the user cancels. */
-export type CameraResult = { status: 'granted'; photos: LocalFile[] } | { status: 'denied' };
+/** An upright JPEG file with a long edge of at most 2048 px, or null for a photo that could not be converted. */
+export type PickedPhoto = LocalFile | null;
+
+/** `photos` is empty if the user cancels. */
+export type CameraResult = { status: 'granted'; photos: PickedPhoto[] } | { status: 'denied' };
 
 export interface PhotoPicker {
   takePhoto(): Promise<CameraResult>;
   /** Opens the system picker, which needs no permission. Resolves to at most `maxCount` photos. */
-  pickPhotos(maxCount: number): Promise<LocalFile[]>;
+  pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
   /** Resolves to the photos picked just before Android destroyed the activity, once. */
-  getPendingPhotos(): Promise<LocalFile[]>;
+  getPendingPhotos(): Promise<PickedPhoto[]>;
 }
 
 export interface PdfPicker {
