@@ -15,21 +15,21 @@ export function getAutoCloseTime(checkInAt: string): Date {
   return addHours(checkInAt, AUTO_CLOSE_HOURS);
 }
 
-export function isPastAutoClose(checkInAt: string, now: Date): boolean {
-  return now > getAutoCloseTime(checkInAt);
+export function isPastAutoClose(checkInAt: string, offlineNow: Date | null): boolean {
+  return offlineNow !== null && offlineNow > getAutoCloseTime(checkInAt);
 }
 
-export function applyVisitAutoClose(visit: Visit, now: Date): Visit {
-  if (visit.checkOutAt !== null || !isPastAutoClose(visit.checkInAt, now)) {
+export function applyVisitAutoClose(visit: Visit, offlineNow: Date | null): Visit {
+  if (visit.checkOutAt !== null || !isPastAutoClose(visit.checkInAt, offlineNow)) {
     return visit;
   }
   const checkOutAt = getAutoCloseTime(visit.checkInAt).toISOString();
   return { ...visit, checkOutAt, durationSeconds: AUTO_CLOSE_SECONDS, autoClosed: true };
 }
 
-export function applyJobAutoClose<CachedJob extends JobWithVisits>(job: CachedJob, now: Date): CachedJob {
+export function applyJobAutoClose<CachedJob extends JobWithVisits>(job: CachedJob, offlineNow: Date | null): CachedJob {
   const { onSiteSince, visits } = job;
-  if (onSiteSince === null || !isPastAutoClose(onSiteSince, now)) {
+  if (onSiteSince === null || !isPastAutoClose(onSiteSince, offlineNow)) {
     return job;
   }
   return {
@@ -44,15 +44,15 @@ export function applyJobAutoClose<CachedJob extends JobWithVisits>(job: CachedJo
   };
 }
 
-export function applyAttendanceAutoClose(attendance: Attendance, now: Date): Attendance {
+export function applyAttendanceAutoClose(attendance: Attendance, offlineNow: Date | null): Attendance {
   const openVisit = attendance.items.find((visit) => visit.checkOutAt === null);
-  if (!openVisit || !isPastAutoClose(openVisit.checkInAt, now)) {
+  if (!openVisit || !isPastAutoClose(openVisit.checkInAt, offlineNow)) {
     return attendance;
   }
   const checkInDate = formatIsoDay(openVisit.checkInAt);
   return {
     ...attendance,
-    items: attendance.items.map((visit) => applyVisitAutoClose(visit, now)),
+    items: attendance.items.map((visit) => applyVisitAutoClose(visit, offlineNow)),
     days: attendance.days.map((day) =>
       day.date === checkInDate ? { ...day, totalSeconds: day.totalSeconds + AUTO_CLOSE_SECONDS } : day,
     ),

@@ -1,10 +1,8 @@
 import { applyJobAutoClose, type JobWithVisits } from '../../utils/autoClose';
-import { useIsOnline } from '../useIsOnline';
-import { useNow } from '../useNow';
+import { useOfflineNow } from './useOfflineNow';
 
-/** While offline, returns `job` with its overdue visit closed. Online, the server's clock decides. */
+/** While offline, returns `job` with its overdue visit closed. */
 export function useJobAutoClose<CachedJob extends JobWithVisits | undefined>(job: CachedJob): CachedJob {
-  const isOnline = useIsOnline();
-  const now = useNow();
-  return isOnline || !job ? job : applyJobAutoClose(job, now);
+  const offlineNow = useOfflineNow();
+  return job ? applyJobAutoClose(job, offlineNow) : job;
 }

@@ -1,6 +1,7 @@
 import { isPastAutoClose } from '../../utils/autoClose';
 import { formatTimer, getElapsedSeconds } from '../../utils/dates';
 import { useNow } from '../useNow';
+import { useOfflineNow } from './useOfflineNow';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -10,5 +11,6 @@ const TICK_INTERVAL_MS = 1000;
  */
 export function useVisitTimer(checkInAt: string): string | null {
   const now = useNow(TICK_INTERVAL_MS);
-  return isPastAutoClose(checkInAt, now) ? null : formatTimer(getElapsedSeconds(checkInAt, now));
+  const offlineNow = useOfflineNow(TICK_INTERVAL_MS);
+  return isPastAutoClose(checkInAt, offlineNow) ? null : formatTimer(getElapsedSeconds(checkInAt, now));
 }

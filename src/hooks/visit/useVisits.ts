@@ -4,9 +4,8 @@ import { getOpenVisit, listVisits } from '../../services/api/generated';
 import type { JobSummary, ScanAction, Visit } from '../../types/api';
 import { isPastAutoClose } from '../../utils/autoClose';
 import { queryKeys } from '../queryKeys';
-import { useIsOnline } from '../useIsOnline';
-import { useNow } from '../useNow';
 import { usePagedList, type PagedListResult } from '../usePagedList';
+import { useOfflineNow } from './useOfflineNow';
 
 /** Lists a job's visits, newest first. */
 export function useJobVisits(jobId: string): PagedListResult<Visit> {
@@ -27,13 +26,8 @@ export function useOpenVisit(): UseQueryResult<Visit | null> {
 /** Returns what a scan from `job` does: it closes an open visit in the same building, whichever job that belongs to. */
 export function useScanAction(job: JobSummary): ScanAction {
   const { data: openVisit } = useOpenVisit();
-  const isOnline = useIsOnline();
-  const now = useNow();
+  const offlineNow = useOfflineNow();
   const buildingVisit = openVisit?.buildingId === job.buildingId ? openVisit : null;
   const checkInAt = openVisit === undefined ? job.onSiteSince : buildingVisit?.checkInAt;
-  if (!checkInAt) {
-    return 'check_in';
-  }
-  // Online, the server's clock decides: a phone with a wrong date must still be able to check out.
-  return !isOnline && isPastAutoClose(checkInAt, now) ? 'check_in' : 'check_out';
+  return checkInAt && !isPastAutoClose(checkInAt, offlineNow) ? 'check_out' : 'check_in';
 }

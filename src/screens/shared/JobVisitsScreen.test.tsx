@@ -61,10 +61,11 @@ test('a check-in appears live, with the timer and outside the total', async () =
   expect(screen.queryByText('Time on site')).not.toBeOnTheScreen();
 });
 
-test('the timer gives way to the auto-close when a cached open visit reaches 14 hours', async () => {
+test('offline, the timer gives way to the auto-close when a cached open visit reaches 14 hours', async () => {
   const job = buildJob({ onSiteSince: '2027-01-05T07:15:00Z' });
-  await renderVisits(buildSupplier(), job, [buildOpenVisit(job)]);
+  const { services } = await renderVisits(buildSupplier(), job, [buildOpenVisit(job)]);
   await screen.findByRole('timer');
+  act(() => services.connectivity.setOnline(false));
 
   jest.setSystemTime(new Date('2027-01-05T21:15:00Z'));
   await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -73,10 +74,14 @@ test('the timer gives way to the auto-close when a cached open visit reaches 14 
   expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
 });
 
-test('a cached open visit older than 14 hours is listed as auto-closed', async () => {
+test('offline, a cached open visit older than 14 hours is listed as auto-closed', async () => {
   const job = buildJob();
+  const { services } = await renderVisits(buildSupplier(), job, [
+    buildOpenVisit(job, { checkInAt: '2027-01-04T07:15:00Z' }),
+  ]);
+  await screen.findByLabelText('Duration: On site');
 
-  await renderVisits(buildSupplier(), job, [buildOpenVisit(job, { checkInAt: '2027-01-04T07:15:00Z' })]);
+  act(() => services.connectivity.setOnline(false));
 
   expect(await screen.findByLabelText('Check-out: 22:15')).toBeOnTheScreen();
   expect(screen.getByLabelText('Duration: 14 h')).toBeOnTheScreen();

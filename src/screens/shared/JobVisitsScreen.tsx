@@ -8,7 +8,7 @@ import { ScanBar } from '../../components/visit/ScanBar';
 import { VisitCard } from '../../components/visit/VisitCard';
 import { useJobPreview } from '../../hooks/job/useJob';
 import { useCurrentUser } from '../../hooks/session/useCurrentUser';
-import { useNow } from '../../hooks/useNow';
+import { useOfflineNow } from '../../hooks/visit/useOfflineNow';
 import { useJobVisits } from '../../hooks/visit/useVisits';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { applyJobAutoClose, applyVisitAutoClose } from '../../utils/autoClose';
@@ -19,12 +19,12 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
   const isSupplier = useCurrentUser().role === 'supplier';
   const { query: jobQuery, job } = useJobPreview(jobId);
   const { query, items } = useJobVisits(jobId);
-  const now = useNow();
+  const offlineNow = useOfflineNow();
 
   const summary = job && items.length > 0 && (
     <>
       {job.onSiteSince !== null && <OnSiteCard since={job.onSiteSince} />}
-      <JobVisitTotals job={applyJobAutoClose(job, now)} />
+      <JobVisitTotals job={applyJobAutoClose(job, offlineNow)} />
     </>
   );
 
@@ -39,7 +39,7 @@ export function JobVisitsScreen({ navigation, route }: RootStackScreenProps<'Job
         query={{ ...query, refetch: () => Promise.all([query.refetch(), jobQuery.refetch()]) }}
         items={items}
         getKey={(visit) => visit.id}
-        renderItem={(visit) => <VisitCard visit={applyVisitAutoClose(visit, now)} />}
+        renderItem={(visit) => <VisitCard visit={applyVisitAutoClose(visit, offlineNow)} />}
         header={summary}
         empty={
           <EmptyState

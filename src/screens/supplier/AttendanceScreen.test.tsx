@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   buildAttendance,
@@ -110,16 +110,24 @@ test('the On site banner shows the elapsed time and opens the job', async () => 
   expect(await screen.findByText(job.damageDescription)).toBeOnTheScreen();
 });
 
-test('the banner of a cached open visit older than 14 hours says that it was auto-closed', async () => {
-  await renderAttendance({ jobs: [job], visits: [buildOpenVisit(job, { checkInAt: '2027-01-09T19:00:00Z' })] });
+test('offline, the banner of a cached open visit older than 14 hours says that it was auto-closed', async () => {
+  const { services } = await renderAttendance({
+    jobs: [job],
+    visits: [buildOpenVisit(job, { checkInAt: '2027-01-09T19:00:00Z' })],
+  });
+  await screen.findByRole('button', { name: 'On site at Condominio Aurora' });
+
+  act(() => services.connectivity.setOnline(false));
 
   expect(await screen.findByRole('button', { name: 'Visit auto-closed at Condominio Aurora' })).toBeOnTheScreen();
 });
 
-test('a cached open visit older than 14 hours counts as auto-closed in the total', async () => {
+test('offline, a cached open visit older than 14 hours counts as auto-closed in the total', async () => {
   jest.setSystemTime(new Date('2027-01-10T22:00:01Z'));
+  const { services } = await renderAttendance();
+  await screen.findByLabelText('Monthly total: 16 h 26 min');
 
-  await renderAttendance();
+  act(() => services.connectivity.setOnline(false));
 
   expect(await screen.findByLabelText('Monthly total: 30 h 26 min')).toBeOnTheScreen();
   expect(screen.queryByText('On site')).not.toBeOnTheScreen();
