@@ -39,6 +39,17 @@ describe('an offer', () => {
     expect(server.getRequests('POST', '/jobs/{id}/seen')).toHaveLength(1);
   });
 
+  test('closes the decline sheet when it is cancelled', async () => {
+    const job = buildOffer();
+    const { server } = await renderJob(job);
+    await pressButton('Decline');
+
+    server.records.jobs = [{ ...job, status: 'cancelled', cancelCause: 'admin', allowedActions: [] }];
+    act(() => server.emit({ type: 'change', topics: ['job'], jobId: job.id }));
+
+    await waitFor(() => expect(screen.queryByText('Decline this job?')).not.toBeOnTheScreen());
+  });
+
   test('shows its deadline', async () => {
     await renderJob(buildOffer({ offerExpiresAt: '2027-01-04T09:10:00Z' }));
 

@@ -74,7 +74,11 @@ export function SupplierJobDetailScreen({ navigation, route }: RootStackScreenPr
     >
       <JobDetailError query={query} />
       <SupplierJobContent job={job} />
-      <DeclineSheet jobId={jobId} visible={isDeclineSheetVisible} onClose={() => setIsDeclineSheetVisible(false)} />
+      <DeclineSheet
+        jobId={jobId}
+        visible={isDeclineSheetVisible && job.allowedActions.includes('decline')}
+        onClose={() => setIsDeclineSheetVisible(false)}
+      />
     </ScrollScreen>
   );
 }
