@@ -4,7 +4,7 @@ from uuid import UUID
 
 from portone.core.database import Record
 from portone.core.formats import format_time
-from portone.jobs.models import Urgency
+from portone.jobs.models import CancelCause, Urgency
 from portone.jobs.transitions import CANCEL_MESSAGES
 from portone.notifications.models import Channel
 from portone.notifications.outbox import Notification
@@ -106,5 +106,6 @@ def build_reminder_messages(job: Record) -> list[Notification]:
 
 def build_cancel_messages(job: Record) -> list[Notification]:
     reason = f" Reason: {job.cancel_reason}" if job.cancel_reason else ""
-    title = f"Cancelled: {job.work_type} at {job.building_name}"
+    outcome = "Offer expired" if job.cancel_cause == CancelCause.TIMEOUT else "Cancelled"
+    title = f"{outcome}: {job.work_type} at {job.building_name}"
     return build_push_and_mail(job.supplier_id, job, title, CANCEL_MESSAGES[job.cancel_cause] + reason)

@@ -80,6 +80,14 @@ async def test_timeout_offers_the_job_to_the_next_supplier(admin, create_chain, 
     assert await get_attempts(admin, job) == [("Idraulica Ferri", "cancelled"), ("Gallo", "offered")]
 
 
+async def test_supplier_is_told_that_the_offer_expired(supplier, create_chain, sweep_after, inbox):
+    await create_chain()
+
+    await sweep_after(minutes=5)
+
+    assert (await inbox.read_pushes(supplier))[-1].title == "Offer expired: Plumbing at Condominio Aurora"
+
+
 async def test_offer_is_kept_until_its_timeout(admin, create_chain, sweep_after):
     job = await create_chain(timeout_minutes=30)
 
