@@ -92,6 +92,9 @@ test('pending and failed lines', async ({ arrange, openPhone }) => {
   await phone.goOnline();
   await expect(getVisibleText(page, /^Failed$/)).toHaveCount(3);
   await captureScreen(page, 'report-failed');
+
+  await phone.restart();
+  await captureWhenVisible(page, '3 items could not be sent', 'jobs-supplier-failed-items');
 });
 
 test('a full report', async ({ arrange, openPhone }) => {

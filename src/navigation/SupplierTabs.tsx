@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FailedItemsBanner } from '../components/queue/FailedItemsBanner';
 import { OfflineBanner } from '../components/shell/OfflineBanner';
 import { ScreenBannerContext } from '../components/ui';
 import { OnSiteBanner } from '../components/visit/OnSiteBanner';
@@ -11,6 +12,7 @@ import { Tab, useTabOptions } from './tabs';
 const TAB_BANNERS = (
   <>
     <OfflineBanner />
+    <FailedItemsBanner />
     <OnSiteBanner />
   </>
 );

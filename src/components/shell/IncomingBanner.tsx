@@ -4,6 +4,7 @@ import Animated, { SlideInUp, SlideOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIncomingMessage } from '../../hooks/shell/useIncomingMessage';
+import { useOpenedJobListener } from '../../hooks/shell/useOpenedJobListener';
 import { setPendingJobId } from '../../stores/pendingJobStore';
 import { colors, radius, shadows, spacing } from '../../theme';
 import { IconButton, ListRow } from '../ui';
@@ -11,7 +12,8 @@ import { IconButton, ListRow } from '../ui';
 /** Slides in over any screen when a push message arrives, and opens the message's job when pressed. */
 export function IncomingBanner(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { message, dismiss } = useIncomingMessage();
+  const { message, dismiss, dismissJob } = useIncomingMessage();
+  useOpenedJobListener(dismissJob);
 
   useEffect(() => {
     if (message) {

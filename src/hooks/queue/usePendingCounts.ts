@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getSyncStates, isUpdateWrite } from '../../stores/queue/queueItems';
+import { getSyncStates, isFailed, isUpdateWrite } from '../../stores/queue/queueItems';
 import type { QueueItem } from '../../stores/queue/types';
 import { useQueueItems } from './useQueue';
 
@@ -35,4 +35,9 @@ export function usePendingCounts(jobId?: string): PendingCounts {
     }),
     [items],
   );
+}
+
+/** Returns the job of the oldest write that the server refused. */
+export function useFirstFailedJobId(): string | undefined {
+  return useQueueItems().find(isFailed)?.jobId;
 }

@@ -8,6 +8,8 @@ const DISPLAY_DURATION_MS = 4_000;
 interface IncomingMessage {
   message: PushMessage | null;
   dismiss: () => void;
+  /** Drops the shown or queued message about `jobId`. */
+  dismissJob: (jobId: string) => void;
 }
 
 /** A newer message about a job replaces the queued one, so an offer is never shown after its cancellation. */
@@ -28,6 +30,12 @@ export function useIncomingMessage(): IncomingMessage {
     [message],
   );
 
+  const dismissJob = useCallback(
+    (jobId: string) =>
+      setQueue((currentQueue) => currentQueue.filter((queuedMessage) => queuedMessage.jobId !== jobId)),
+    [],
+  );
+
   useEffect(
     () =>
       push.onMessage((incomingMessage) => setQueue((currentQueue) => enqueueMessage(currentQueue, incomingMessage))),
@@ -43,5 +51,5 @@ export function useIncomingMessage(): IncomingMessage {
     return () => clearTimeout(timer);
   }, [message, dismiss, haptics]);
 
-  return { message, dismiss };
+  return { message, dismiss, dismissJob };
 }

@@ -1,6 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildJob, buildSupplier, CREATED_AT, createMemoryServer } from '../../../dev/memoryServer';
+import { buildJob, buildSupplier, CREATED_AT, createMemoryServer, HttpError } from '../../../dev/memoryServer';
+import { enqueueWrite } from '../../stores/queue/queueActions';
+import { useQueueStore } from '../../stores/queue/queueStore';
+import { pressButton } from '../../testing/controls';
+import { buildUpdateWrite } from '../../testing/queue';
 import { renderTab } from '../../testing/render';
 
 const offeredJob = buildJob();
@@ -66,4 +70,27 @@ test('a group with further pages hides the groups below it', async () => {
   await screen.findByText('View offer');
 
   await expectHeadings(['Jobs', 'Offered']);
+});
+
+test('a banner leads to the job of a refused update', async () => {
+  const { server, services } = await renderJobsTab([declinedJob]);
+  server.addRoute('POST', '/jobs/{id}/updates', () => {
+    throw new HttpError(409, 'job_cancelled', 'This job was cancelled by the administrator.');
+  });
+  const queue = { store: useQueueStore.getStore(), files: services.files };
+  await act(() => enqueueWrite(queue, { ...buildUpdateWrite('update-1'), jobId: declinedJob.id }));
+
+  await pressButton('1 item could not be sent');
+
+  expect(await screen.findByText('You declined this job')).toBeOnTheScreen();
+});
+
+test('opening a job dismisses its notification', async () => {
+  const { services } = await renderJobsTab([offeredJob]);
+  act(() => services.push.emitMessage({ title: 'Urgent job', body: 'Burst pipe', jobId: offeredJob.id }));
+  expect(screen.getByText('Urgent job')).toBeOnTheScreen();
+
+  await pressButton('View offer');
+
+  expect(screen.queryByText('Urgent job')).not.toBeOnTheScreen();
 });
